@@ -1,7 +1,18 @@
 import { listNativeFiles } from './projectFiles.mjs';
 import { runPackageBinary } from './runPackageBinary.mjs';
 
-/** Reports each ERROR node in the syntax trees of the Kotlin and Swift files. */
+const SYNTAX_ERROR_RULE = {
+  any: [
+    { kind: 'ERROR' },
+    // The parser recovers from a missing brace with an empty token, not an ERROR.
+    ...['class_body', 'enum_class_body', 'function_body'].map(kind => ({
+      kind,
+      has: { regex: '^$' },
+    })),
+  ],
+};
+
+/** Reports the syntax errors in the Kotlin and Swift files. */
 export function checkSourceSyntax(projectRoot) {
   return [
     ...findSyntaxErrors(projectRoot, 'kotlin', ['.kt', '.kts']),
@@ -10,7 +21,7 @@ export function checkSourceSyntax(projectRoot) {
 }
 
 function findSyntaxErrors(projectRoot, language, extensions) {
-  const rule = { id: 'syntax-error', language, rule: { kind: 'ERROR' } };
+  const rule = { id: 'syntax-error', language, rule: SYNTAX_ERROR_RULE };
   const files = listNativeFiles(projectRoot, extensions);
   const matchesJson = runPackageBinary(
     'ast-grep',

@@ -20,3 +20,15 @@ it('reports a Kotlin syntax error', context => {
     `${KOTLIN_DIRECTORY}/Example.kt:1: syntax error`,
   ]);
 });
+
+it('reports a Swift type without a closing brace', context => {
+  const project = createProjectCopy(context);
+  project.writeFile(
+    'ios/Doorby/Example.swift',
+    'struct Example {\n  func printCount() {\n    print(1)\n}\n',
+  );
+
+  assert.deepEqual(checkSourceSyntax(project.root), [
+    'ios/Doorby/Example.swift:1: syntax error',
+  ]);
+});
