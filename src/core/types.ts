@@ -129,6 +129,8 @@ export interface UserSettings {
   calendarSync: boolean;
   calendarId: string | null;
   widgetEventId: string | null;
+  /** The number of unreadable records that Home has already reported. */
+  acknowledgedUnreadableCount: number;
 }
 
 export interface Coordinates {

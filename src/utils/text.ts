@@ -19,9 +19,17 @@ export function normalizeName(text: string): string {
     .trim();
 }
 
+// String.normalize is a slow platform call on Hermes, and the history repeats names.
+const nameKeyCache = new Map<string, string>();
+
 /** Equal for names that differ only in case or spacing. */
 export function getNameKey(name: string): string {
-  return normalizeName(name).toLowerCase().replaceAll(' ', '');
+  let nameKey = nameKeyCache.get(name);
+  if (nameKey === undefined) {
+    nameKey = normalizeName(name).toLowerCase().replaceAll(' ', '');
+    nameKeyCache.set(name, nameKey);
+  }
+  return nameKey;
 }
 
 // The zero of the Arabic-Indic, Persian, Devanagari, Bengali and Thai digits.
