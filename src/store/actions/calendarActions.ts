@@ -1,0 +1,112 @@
+import {
+  acknowledgeCalendarChange,
+  applyCalendarMove,
+  type CalendarChange,
+  type MovedItemChange,
+} from '../../core/calendar/changes';
+import { DAY_MS } from '../../core/time/units';
+import { rejectOnTimeout } from '../../utils/rejectOnTimeout';
+import { commitEvents, commitSettings } from '../commits';
+import type { ActionContext } from '../createActionContext';
+import { CALENDAR_OFF_STATE, type CalendarState } from '../state';
+
+// Wider than the 7 days of offers, so that an item that moved out of them is
+// reported as moved and not as removed.
+const READ_WINDOW_PAST_MS = 7 * DAY_MS;
+const READ_WINDOW_FUTURE_MS = 60 * DAY_MS;
+const READ_TIMEOUT_MS = 15_000;
+
+export function createCalendarActions(context: ActionContext) {
+  const { getState, setState, getCurrentTime, runSystemDialog } = context;
+  const { calendarReader } = context.services;
+  let latestRequestId = 0;
+
+  async function readCalendar(
+    calendarId: string | null,
+  ): Promise<CalendarState> {
+    if (!(await calendarReader.hasPermission())) {
+      return { ...CALENDAR_OFF_STATE, status: 'permissionDenied' };
+    }
+    const calendars = await calendarReader.getCalendars();
+    const calendar = calendars.find(({ id }) => id === calendarId);
+    if (!calendar) {
+      return { status: 'calendarMissing', calendars, items: [] };
+    }
+    const now = getCurrentTime();
+    const items = await calendarReader.getItems(
+      calendar.id,
+      now - READ_WINDOW_PAST_MS,
+      now + READ_WINDOW_FUTURE_MS,
+    );
+    return { status: 'ready', calendars, items };
+  }
+
+  function setCalendarStatus(status: CalendarState['status']): void {
+    setState({ calendar: { ...getState().calendar, status, items: [] } });
+  }
+
+  async function refreshCalendar(): Promise<void> {
+    latestRequestId += 1;
+    const requestId = latestRequestId;
+    const { settings, isPro } = getState();
+    if (!settings.calendarSync || !isPro) {
+      return;
+    }
+    if (getState().calendar.status !== 'ready') {
+      setCalendarStatus('loading');
+    }
+    const calendar = await rejectOnTimeout(
+      readCalendar(settings.calendarId),
+      READ_TIMEOUT_MS,
+    ).catch(() => null);
+    if (requestId !== latestRequestId || !getState().settings.calendarSync) {
+      return;
+    }
+    if (!calendar) {
+      setCalendarStatus('failed');
+      return;
+    }
+    setState({ calendar });
+    if (calendar.status === 'permissionDenied') {
+      commitSettings(context, { calendarSync: false });
+    } else if (settings.calendarId === null && calendar.calendars.length > 0) {
+      await selectCalendar(calendar.calendars[0].id);
+    }
+  }
+
+  function selectCalendar(calendarId: string): Promise<void> {
+    setCalendarStatus('loading');
+    commitSettings(context, { calendarId });
+    return refreshCalendar();
+  }
+
+  async function enableCalendarSync(): Promise<void> {
+    const isGranted = await runSystemDialog(() =>
+      calendarReader.requestPermission(),
+    ).catch(() => false);
+    if (!isGranted) {
+      setCalendarStatus('permissionDenied');
+      return;
+    }
+    commitSettings(context, { calendarSync: true });
+    await refreshCalendar();
+  }
+
+  function disableCalendarSync(): void {
+    commitSettings(context, { calendarSync: false });
+    setState({ calendar: CALENDAR_OFF_STATE });
+  }
+
+  return {
+    refreshCalendar,
+    selectCalendar,
+    enableCalendarSync,
+    disableCalendarSync,
+    acceptCalendarMove: (change: MovedItemChange) =>
+      commitEvents(context, [applyCalendarMove(change, getCurrentTime())]),
+    dismissCalendarChange: (change: CalendarChange) =>
+      commitEvents(context, [
+        acknowledgeCalendarChange(change, getCurrentTime()),
+      ]),
+  };
+}

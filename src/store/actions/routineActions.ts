@@ -1,0 +1,79 @@
+import {
+  createRoutine,
+  validateRoutineDraft,
+  type RoutineDraft,
+} from '../../core/drafts/routineDraft';
+import { mergeEvents } from '../../core/events/eventCollection';
+import { buildDurationUpdate } from '../../core/history/durationUpdate';
+import { hasErrors } from '../../core/input/validation';
+import type { PrepEvent, Routine, TaskDefinition } from '../../core/types';
+import { commitEvents } from '../commits';
+import type { ActionContext } from '../createActionContext';
+import { getRoutineKey } from '../persistence/records';
+
+export type SaveRoutineResult = 'saved' | 'invalid' | 'writeFailed';
+
+export function createRoutineActions(context: ActionContext) {
+  const { getState, setState, getCurrentTime, recordWriter } = context;
+
+  function upsertRoutine(savedRoutine: Routine): void {
+    const routinesById = new Map(
+      getState().routines.map(routine => [routine.id, routine]),
+    );
+    routinesById.set(savedRoutine.id, savedRoutine);
+    setState({ routines: [...routinesById.values()] });
+  }
+
+  async function saveRoutine(draft: RoutineDraft): Promise<SaveRoutineResult> {
+    if (hasErrors(validateRoutineDraft(draft))) {
+      return 'invalid';
+    }
+    const storedRoutine = getState().routines.find(({ id }) => id === draft.id);
+    const routine = createRoutine(
+      draft,
+      storedRoutine?.createdAt ?? getCurrentTime(),
+    );
+    try {
+      await recordWriter.writeRecord(getRoutineKey(routine.id), routine);
+    } catch {
+      return 'writeFailed';
+    }
+    upsertRoutine(routine);
+    return 'saved';
+  }
+
+  /** Writes no event: loadPersistedState clears the stored references. */
+  function deleteRoutine(routineId: string): void {
+    const state = getState();
+    const unlinkedEvents = [...state.openEvents, ...state.pastEvents]
+      .filter(event => event.routineId === routineId)
+      .map(event => ({ ...event, routineId: null }));
+    recordWriter.enqueueRemoval([getRoutineKey(routineId)]);
+    setState({
+      ...mergeEvents(state, unlinkedEvents),
+      routines: state.routines.filter(({ id }) => id !== routineId),
+      undoSnapshot: null,
+    });
+  }
+
+  function acceptLearnedDuration(
+    pastEvent: PrepEvent,
+    suggestion: TaskDefinition,
+  ): void {
+    const { routine, nextOccurrence } = buildDurationUpdate(
+      pastEvent,
+      suggestion,
+      getState(),
+      getCurrentTime(),
+    );
+    if (routine) {
+      recordWriter.enqueueWrite(getRoutineKey(routine.id), routine);
+      upsertRoutine(routine);
+    }
+    if (nextOccurrence) {
+      commitEvents(context, [nextOccurrence]);
+    }
+  }
+
+  return { saveRoutine, deleteRoutine, acceptLearnedDuration };
+}
