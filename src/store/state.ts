@@ -2,7 +2,6 @@ import {
   EMPTY_EVENT_COLLECTION,
   type EventCollection,
 } from '../core/events/eventCollection';
-import type { TaskOutcome } from '../core/guidedPrep/transitions';
 import { FREE_ENTITLEMENT } from '../core/pro/entitlement';
 import type {
   CalendarItem,
@@ -44,7 +43,6 @@ export interface CalendarState {
 export interface UndoSnapshot {
   /** The event as it was before Done or Skip. */
   event: PrepEvent;
-  outcome: TaskOutcome;
   expiresAt: number;
 }
 
@@ -104,4 +102,9 @@ export function createInitialState(timeLocale: TimeLocale): StoreState {
     undoSnapshot: null,
     navigationRequest: null,
   };
+}
+
+/** The setting is kept through a Pro lapse, but has no effect during it. */
+export function isCalendarSynced({ isPro, settings }: StoreState): boolean {
+  return isPro && settings.calendarSync;
 }

@@ -1,9 +1,8 @@
 import { createId } from '../../utils/createId';
-import { normalizeName, truncateCodePoints } from '../../utils/text';
 import { getImportTitle } from '../calendar/offers';
 import { getTotalDurationMin } from '../events/schedule';
 import { isTaskFinished } from '../events/tasks';
-import { MAX_DESTINATION_LENGTH } from '../input/limits';
+import { normalizeDestinationLabel } from '../input/destinationLabel';
 import {
   ALL_WEEKDAYS,
   findNextDate,
@@ -123,13 +122,11 @@ export function createDraftFromCalendarItem(
   calendarId: string | null,
   context: DraftContext,
 ): EventDraft {
-  const location = normalizeName(item.location ?? '');
   return {
     ...createBlankDraft(context, floorToStep(item.startAt, MINUTE_MS)),
     title: getImportTitle(item),
     date: getLocalDate(item.startAt, context.timeZone),
-    destinationLabel:
-      truncateCodePoints(location, MAX_DESTINATION_LENGTH) || null,
+    destinationLabel: normalizeDestinationLabel(item.location),
     source: 'calendar',
     calendarId,
     calendarEventId: item.id,

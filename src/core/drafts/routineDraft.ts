@@ -9,6 +9,7 @@ import {
 } from '../input/validation';
 import type { Routine, TaskDraft } from '../types';
 import { createTaskDraft } from './createEventDraft';
+import type { EventDraft } from './eventDraft';
 
 const COPY_SUFFIX = ' copy';
 
@@ -58,4 +59,18 @@ export function createRoutine(draft: RoutineDraft, createdAt: number): Routine {
     })),
     createdAt,
   };
+}
+
+/** True if the draft has named tasks that differ from those of its source routine. */
+export function hasEditedTasks(
+  { tasks, routineId }: EventDraft,
+  routines: Routine[],
+): boolean {
+  const serializeTasks = (taskList: TaskDraft[] = []) =>
+    JSON.stringify(taskList.map(task => [task.name, task.durationMin]));
+  const sourceRoutine = routines.find(({ id }) => id === routineId);
+  return (
+    tasks.some(task => normalizeName(task.name) !== '') &&
+    serializeTasks(tasks) !== serializeTasks(sourceRoutine?.tasks)
+  );
 }

@@ -25,6 +25,13 @@ export function getLeaveAt({
   return arrivalAt - commuteMin * MINUTE_MS;
 }
 
+export function getReminderAt({
+  startAt,
+  reminderLeadMin,
+}: Pick<PrepEvent, 'startAt' | 'reminderLeadMin'>): number {
+  return startAt - reminderLeadMin * MINUTE_MS;
+}
+
 export function computeStartAt(schedule: ScheduleInput): number {
   const { bufferMin, tasks } = schedule;
   return (

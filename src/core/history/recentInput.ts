@@ -1,6 +1,6 @@
 import { getNameKey } from '../../utils/text';
 import type { EventCollection } from '../events/eventCollection';
-import type { CommuteSelection, PrepEvent, TaskDefinition } from '../types';
+import type { CommuteSelection, PrepEvent } from '../types';
 
 const MAX_RECENT_DESTINATION_COUNT = 5;
 
@@ -45,20 +45,4 @@ export function listRecentDestinations(
     0,
     MAX_RECENT_DESTINATION_COUNT,
   );
-}
-
-/** Indexes the first task of each name by its name key, in the order given. */
-export function indexTasksByName(
-  taskOwners: { tasks: TaskDefinition[] }[],
-): Map<string, TaskDefinition> {
-  const tasksByNameKey = new Map<string, TaskDefinition>();
-  for (const { tasks } of taskOwners) {
-    for (const task of tasks) {
-      const nameKey = getNameKey(task.name);
-      if (!tasksByNameKey.has(nameKey)) {
-        tasksByNameKey.set(nameKey, task);
-      }
-    }
-  }
-  return tasksByNameKey;
 }

@@ -30,7 +30,6 @@ export const MAX_TASK_COUNT = 30;
 export const MAX_TITLE_LENGTH = 60;
 /** Applies to task names and routine names. */
 export const MAX_NAME_LENGTH = 40;
-export const MAX_DESTINATION_LENGTH = 200;
 export const REMINDER_LEAD_OPTIONS_MIN = [0, 5, 10] as const;
 
 export function isInRange(value: number, { min, max }: IntegerRange): boolean {

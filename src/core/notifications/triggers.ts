@@ -1,5 +1,9 @@
 import { listFutureOccurrences } from '../events/recurrence';
-import { getLeaveAt, getSlotDurationMin } from '../events/schedule';
+import {
+  getLeaveAt,
+  getReminderAt,
+  getSlotDurationMin,
+} from '../events/schedule';
 import { isEventOpen } from '../events/status';
 import { getPendingTasks, getRunningTask } from '../events/tasks';
 import { MINUTE_MS } from '../time/units';
@@ -28,7 +32,7 @@ function getPlannedFireTimes(
   { startAt, arrivalAt }: Occurrence,
 ): FireTimes {
   return [
-    { kind: 'reminder', fireAt: startAt - reminderLeadMin * MINUTE_MS },
+    { kind: 'reminder', fireAt: getReminderAt({ startAt, reminderLeadMin }) },
     { kind: 'start', fireAt: startAt },
     { kind: 'leave', fireAt: getLeaveAt({ arrivalAt, commuteMin }) },
   ];

@@ -22,6 +22,14 @@ export function formatDurationMin(durationMin: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
+/** "45 min", "1 h" or "1 h 05". */
+export function formatCompactDuration(durationMin: number): string {
+  const { hours, minutes } = splitSeconds(durationMin * 60);
+  return hours === 0 || minutes === 0
+    ? formatDurationMin(durationMin)
+    : `${hours} h ${padTwoDigits(minutes)}`;
+}
+
 /** "42 min" or "3 h 5 min", rounded up; from 24 hours "2 days", rounded. */
 export function formatTimeRemaining(remainingMs: number): string {
   return remainingMs < DAY_MS

@@ -8,7 +8,11 @@ import { DAY_MS } from '../../core/time/units';
 import { rejectOnTimeout } from '../../utils/rejectOnTimeout';
 import { commitEvents, commitSettings } from '../commits';
 import type { ActionContext } from '../createActionContext';
-import { CALENDAR_OFF_STATE, type CalendarState } from '../state';
+import {
+  CALENDAR_OFF_STATE,
+  isCalendarSynced,
+  type CalendarState,
+} from '../state';
 
 // Wider than the 7 days of offers, so that an item that moved out of them is
 // reported as moved and not as removed.
@@ -48,8 +52,8 @@ export function createCalendarActions(context: ActionContext) {
   async function refreshCalendar(): Promise<void> {
     latestRequestId += 1;
     const requestId = latestRequestId;
-    const { settings, isPro } = getState();
-    if (!settings.calendarSync || !isPro) {
+    const { settings } = getState();
+    if (!isCalendarSynced(getState())) {
       return;
     }
     if (getState().calendar.status !== 'ready') {
@@ -59,7 +63,7 @@ export function createCalendarActions(context: ActionContext) {
       readCalendar(settings.calendarId),
       READ_TIMEOUT_MS,
     ).catch(() => null);
-    if (requestId !== latestRequestId || !getState().settings.calendarSync) {
+    if (requestId !== latestRequestId || !isCalendarSynced(getState())) {
       return;
     }
     if (!calendar) {

@@ -56,7 +56,6 @@ export function createGuidedPrepActions(context: ActionContext) {
     const now = getCurrentTime();
     commitOpenEventChange(context, finishRunningTask(event, outcome, now), {
       event: markEventAttended(event, now),
-      outcome,
       expiresAt: services.clock.getCurrentTime() + UNDO_TIMEOUT_MS,
     });
   }

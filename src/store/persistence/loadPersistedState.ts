@@ -5,8 +5,7 @@ import {
 } from '../../core/events/eventCollection';
 import { FREE_ENTITLEMENT } from '../../core/pro/entitlement';
 import type { PrepEvent, Routine } from '../../core/types';
-import { PREMIUM_ROUTINES } from '../../data/premiumRoutines';
-import { TEMPLATES } from '../../data/templates';
+import { BUILT_IN_ROUTINES } from '../../data/builtInRoutines';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { DEFAULT_SETTINGS, type PersistedState } from '../state';
 import { getRecordType, parseRecord, type RecordType } from './records';
@@ -28,10 +27,9 @@ function clearDeletedRoutineIds(
   events: PrepEvent[],
   routines: Routine[],
 ): PrepEvent[] {
-  const routineIds = new Set([
-    ...[...routines, ...PREMIUM_ROUTINES].map(routine => routine.id),
-    ...TEMPLATES.map(template => template.routineId),
-  ]);
+  const routineIds = new Set(
+    [...routines, ...BUILT_IN_ROUTINES].map(routine => routine.id),
+  );
   return events.map(event =>
     event.routineId === null || routineIds.has(event.routineId)
       ? event

@@ -1,0 +1,12 @@
+export * from './BottomSheet';
+export * from './CalendarChoiceSheet';
+export * from './ConfirmationDialog';
+export * from './DateSheet';
+export * from './MenuSheet';
+export * from './MinutesField';
+export * from './MinutesSheet';
+export type { OverlayControl } from './Overlay';
+export { OverlayHost } from './OverlayHost';
+export * from './RoutineNameSheet';
+export * from './TimeSheet';
+export * from './useOverlayControl';

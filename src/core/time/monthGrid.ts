@@ -1,0 +1,47 @@
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import type { LocalDate, Weekday } from '../types';
+import {
+  addCalendarDays,
+  fromUtcDate,
+  getWeekday,
+  toUtcDate,
+} from './localTime';
+
+const WEEK_COUNT = 6;
+const SUNDAY_FIRST_REGION_CODES =
+  'BR CA CO HK ID IL IN JP KR MX PE PH PT SA SG TH TW US ZA'.split(' ');
+
+export function getFirstWeekday(regionCode: string): Weekday {
+  return SUNDAY_FIRST_REGION_CODES.includes(regionCode) ? 7 : 1;
+}
+
+/** Returns the first day of the month that is monthOffset months after date. */
+export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
+  return fromUtcDate(
+    addMonths(toUtcDate(`${date.slice(0, 7)}-01`), monthOffset),
+  );
+}
+
+/** Returns six full weeks from the week of monthStart, so every month is equally high. */
+export function buildMonthGrid(
+  monthStart: LocalDate,
+  firstWeekday: Weekday,
+): LocalDate[][] {
+  const leadingDayCount = (getWeekday(monthStart) - firstWeekday + 7) % 7;
+  return Array.from({ length: WEEK_COUNT }, (_week, weekIndex) =>
+    Array.from({ length: 7 }, (_day, dayIndex) =>
+      addCalendarDays(monthStart, weekIndex * 7 + dayIndex - leadingDayCount),
+    ),
+  );
+}
+
+/** "January 2027". */
+export function formatMonth(date: LocalDate): string {
+  return format(toUtcDate(date), 'MMMM y');
+}
+
+/** "Monday 11 January". */
+export function formatSpokenDate(date: LocalDate): string {
+  return format(toUtcDate(date), 'EEEE d MMMM');
+}

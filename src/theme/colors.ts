@@ -1,0 +1,76 @@
+export const LIGHT_COLORS = {
+  screen: '#F1F3F5',
+  panel: '#FFFFFF',
+  inset: '#F5F6F8',
+  border: '#E5E7EB',
+  borderStrong: '#CFD4DC',
+  text: '#1A1A1A',
+  textSecondary: '#4B5563',
+  placeholder: '#69707D',
+  accent: '#1344FF',
+  accentFill: '#1344FF',
+  accentBackground: '#E8EDFF',
+  onAccent: '#FFFFFF',
+  onAccentMuted: '#FFFFFF99',
+  onAccentFaint: '#FFFFFF47',
+  commute: '#9DB4FF',
+  green: '#15803D',
+  greenBackground: '#E9F9EF',
+  greenRing: '#16A34A',
+  amber: '#A34A06',
+  amberBackground: '#FFF6E0',
+  amberRing: '#CF6F00',
+  red: '#B91C1C',
+  redBackground: '#FEEEEE',
+  redRing: '#DC2626',
+  pro: '#6D28D9',
+  proBackground: '#F1EDFF',
+  track: '#1A1A1A1F',
+  backdrop: '#0D0F1473',
+  transparent: 'transparent',
+};
+
+export type ThemeColors = typeof LIGHT_COLORS;
+export type ColorName = keyof ThemeColors;
+
+export const DARK_COLORS: ThemeColors = {
+  ...LIGHT_COLORS,
+  screen: '#0D0F14',
+  panel: '#181B23',
+  inset: '#222631',
+  border: '#2A2F3B',
+  borderStrong: '#414859',
+  text: '#F3F4F6',
+  textSecondary: '#A6ADBB',
+  placeholder: '#8B93A3',
+  accent: '#93AAFF',
+  accentFill: '#2F58FF',
+  accentBackground: '#1D2750',
+  green: '#4ADE80',
+  greenBackground: '#0E2318',
+  greenRing: '#4ADE80',
+  amber: '#FBBF24',
+  amberBackground: '#291E08',
+  amberRing: '#FBBF24',
+  red: '#FF8A8A',
+  redBackground: '#2D1214',
+  redRing: '#F87171',
+  pro: '#C4B0FF',
+  proBackground: '#271D45',
+  track: '#F3F4F624',
+  backdrop: '#000000A6',
+};
+
+/** The foreground and background pairs of badges, tiles and notices. */
+export const TONE_COLORS = {
+  neutral: { foreground: 'textSecondary', background: 'inset' },
+  accent: { foreground: 'accent', background: 'accentBackground' },
+  inverse: { foreground: 'accentFill', background: 'onAccent' },
+  filled: { foreground: 'onAccent', background: 'accentFill' },
+  green: { foreground: 'green', background: 'greenBackground' },
+  amber: { foreground: 'amber', background: 'amberBackground' },
+  red: { foreground: 'red', background: 'redBackground' },
+  pro: { foreground: 'pro', background: 'proBackground' },
+} as const satisfies Record<string, Record<string, ColorName>>;
+
+export type Tone = keyof typeof TONE_COLORS;
