@@ -1,0 +1,4 @@
+export * from './ConfirmationContext';
+export * from './ServicesContext';
+export * from './StoreContext';
+export * from './ToastContext';

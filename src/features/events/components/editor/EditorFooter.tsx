@@ -1,0 +1,108 @@
+import { StyleSheet } from 'react-native';
+import { ScheduleBar } from '../../../../components/common';
+import {
+  AppButton,
+  AppText,
+  ClockTimeText,
+  Column,
+  FieldMessage,
+  Row,
+} from '../../../../components/ui';
+import { useStoreValue } from '../../../../contexts';
+import type {
+  DraftArrival,
+  EventDraft,
+} from '../../../../core/drafts/eventDraft';
+import {
+  computeStartAt,
+  findOverlappingEvent,
+  getLeaveAt,
+} from '../../../../core/events/schedule';
+import { omitTrailingBlankTask } from '../../../../core/input/validation';
+import { formatClockTime } from '../../../../core/time/timeFormat';
+import { MINUTE_MS } from '../../../../core/time/units';
+import type { LocalClock } from '../../../../hooks';
+import { SPACING, useIsLargeText } from '../../../../theme';
+
+interface EditorFooterProps {
+  draft: EventDraft;
+  arrival: DraftArrival;
+  clock: LocalClock;
+  isSaving: boolean;
+  onSave(): void;
+}
+
+export function EditorFooter({
+  draft,
+  arrival,
+  clock,
+  isSaving,
+  onSave,
+}: EditorFooterProps) {
+  const isLargeText = useIsLargeText();
+  const { arrivalAt, date } = arrival;
+  const schedule = {
+    arrivalAt,
+    tasks: omitTrailingBlankTask(draft.tasks),
+    bufferMin: draft.bufferMin,
+    commuteMin: draft.commuteMin ?? 0,
+  };
+  const startAt = computeStartAt(schedule);
+  const latenessMin = Math.ceil((clock.now - startAt) / MINUTE_MS);
+  const isLate = latenessMin > 0 && arrivalAt > clock.now && !draft.isActive;
+  const overlappingTitle = useStoreValue(
+    state =>
+      findOverlappingEvent(state.openEvents, {
+        id: draft.id,
+        startAt,
+        arrivalAt,
+      })?.title,
+  );
+
+  return (
+    <>
+      <FieldMessage
+        color="amber"
+        message={
+          isLate ? `You're already late by ${latenessMin} min` : undefined
+        }
+      />
+      <FieldMessage
+        color="amber"
+        message={overlappingTitle && `Overlaps with ${overlappingTitle}`}
+      />
+      <ScheduleBar schedule={schedule} />
+      <Row gap="s" style={styles.summary}>
+        <Column accessible isFlexible>
+          <AppText variant="detail" color="textSecondary">
+            {isLargeText ? 'Start' : 'Start getting ready'}
+          </AppText>
+          <Row align="baseline" canWrap style={styles.times}>
+            <ClockTimeText
+              text={formatClockTime(startAt, clock, date)}
+              variant={isLargeText ? 'title' : 'heading'}
+              color="accent"
+            />
+            <AppText variant="detail" color="textSecondary">
+              {draft.commuteMin === null
+                ? 'without commute'
+                : `leave ${formatClockTime(getLeaveAt(schedule), clock, date)}`}
+            </AppText>
+          </Row>
+        </Column>
+        <AppButton
+          label="Save"
+          isBusy={isSaving}
+          onPress={onSave}
+          style={styles.saveButton}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginTop: SPACING.m },
+  times: { columnGap: 6 },
+  saveButton: { minWidth: '36%' },
+});

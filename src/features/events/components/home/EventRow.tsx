@@ -1,0 +1,79 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AppText, ClockTimeText, ListRow } from '../../../../components/ui';
+import { isEventOpen } from '../../../../core/events/status';
+import {
+  formatRunResult,
+  projectRun,
+} from '../../../../core/guidedPrep/projection';
+import { getLocalDate } from '../../../../core/time/localTime';
+import {
+  formatClockTime,
+  formatDay,
+  formatWeekdays,
+} from '../../../../core/time/timeFormat';
+import type { PrepEvent } from '../../../../core/types';
+import type { LocalClock } from '../../../../hooks';
+import { createStylesHook, SPACING } from '../../../../theme';
+import { EventStatusBadge } from '../EventStatusBadge';
+
+interface EventRowProps {
+  event: PrepEvent;
+  clock: LocalClock;
+  onPress(eventId: string): void;
+}
+
+function formatSubtitle(event: PrepEvent, clock: LocalClock): string {
+  const arrivalText = formatClockTime(event.arrivalAt, clock);
+  if (isEventOpen(event)) {
+    return event.recurrence
+      ? `Arrive ${arrivalText} · ${formatWeekdays(event.recurrence.weekdays)}`
+      : `Arrive ${arrivalText}`;
+  }
+  const dayText = formatDay(
+    getLocalDate(event.arrivalAt, clock.timeZone),
+    clock.today,
+  );
+  return event.status === 'done'
+    ? `${dayText} · ${formatRunResult(projectRun(event, clock.now)).toLowerCase()}`
+    : `${dayText} · arrive ${arrivalText}`;
+}
+
+function StartTimeColumn({ event, clock }: Omit<EventRowProps, 'onPress'>) {
+  const styles = useStyles();
+  const arrivalDate = getLocalDate(event.arrivalAt, clock.timeZone);
+  return (
+    <View style={[styles.column, !clock.uses24HourClock && styles.wideColumn]}>
+      <ClockTimeText
+        text={formatClockTime(event.startAt, clock, arrivalDate)}
+        variant="title"
+        color="accent"
+      />
+      <AppText variant="detail" color="textSecondary">
+        start
+      </AppText>
+    </View>
+  );
+}
+
+export const EventRow = memo(({ event, clock, onPress }: EventRowProps) => (
+  <ListRow
+    title={event.title}
+    subtitle={formatSubtitle(event, clock)}
+    leading={
+      isEventOpen(event) && <StartTimeColumn event={event} clock={clock} />
+    }
+    trailing={<EventStatusBadge status={event.status} />}
+    onPress={() => onPress(event.id)}
+  />
+));
+
+const useStyles = createStylesHook(colors => ({
+  column: {
+    minWidth: 62,
+    paddingRight: SPACING.s,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+  },
+  wideColumn: { minWidth: 80 },
+}));

@@ -1,0 +1,1 @@
+export { GuidedPrepScreen } from './screens/GuidedPrepScreen';

@@ -1,0 +1,73 @@
+import { useActions, useConfirmation, useServices } from '../../../contexts';
+import { findRunningTask, type RunningTask } from '../../../core/events/tasks';
+import type { TaskOutcome } from '../../../core/guidedPrep/transitions';
+import type { PrepEvent } from '../../../core/types';
+import { useScreenEvent } from '../../../hooks';
+import type { ScreenProps } from '../../../navigation/types';
+import { useCountdownLevel } from '../hooks/useCountdownLevel';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
+import { useKeepAwake } from '../hooks/useKeepAwake';
+import { GuidedPrepScreenView } from './GuidedPrepScreen.view';
+import { TimeToLeaveScreen } from './TimeToLeaveScreen';
+
+function isRunInProgress({ status, departedAt }: PrepEvent): boolean {
+  return status === 'active' || (status === 'done' && departedAt === null);
+}
+
+export function GuidedPrepScreen({
+  navigation,
+  route,
+}: ScreenProps<'GuidedPrep'>) {
+  const { eventId } = route.params;
+  const { finishTask, extendTask, stopRun, confirmDeparture } = useActions();
+  const { device } = useServices();
+  const requestConfirmation = useConfirmation();
+  const runUnlessDoubleTap = useDoubleTapGuard();
+  const event = useScreenEvent(eventId, isRunInProgress);
+  const runningTask = event && findRunningTask(event);
+  const level = useCountdownLevel(runningTask);
+  useKeepAwake(runningTask !== undefined);
+
+  function handleFinishTask(task: RunningTask, outcome: TaskOutcome) {
+    runUnlessDoubleTap(() => {
+      device.triggerHaptic(outcome === 'done' ? 'success' : 'selection');
+      finishTask(task, outcome);
+    });
+  }
+
+  async function handleStop() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Stop getting ready?',
+      message: 'The countdown ends and your tasks reset.',
+      confirmLabel: 'Stop and reset',
+      cancelLabel: 'Keep going',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      stopRun(eventId);
+    }
+  }
+
+  if (!event) {
+    return null;
+  }
+  if (!runningTask) {
+    return (
+      <TimeToLeaveScreen
+        event={event}
+        onLeave={() => runUnlessDoubleTap(() => confirmDeparture(eventId))}
+      />
+    );
+  }
+  return (
+    <GuidedPrepScreenView
+      event={event}
+      task={runningTask}
+      level={level}
+      onFinishTask={outcome => handleFinishTask(runningTask, outcome)}
+      onExtend={() => extendTask(runningTask)}
+      onStop={handleStop}
+      onOpenTimeline={() => navigation.replace('Timeline', { eventId })}
+    />
+  );
+}
