@@ -1,0 +1,103 @@
+import { useRef, useState } from 'react';
+import { useActions, useServices } from '../../../contexts';
+import { rejectOnTimeout } from '../../../utils/rejectOnTimeout';
+import {
+  getLookupFailure,
+  resolveRoute,
+  type LookupFailure,
+  type PlaceInput,
+  type RouteLookup,
+} from '../resolveRoute';
+import { useCurrentPosition } from './useCurrentPosition';
+import { useIsOnline } from './useIsOnline';
+
+const LOOKUP_TIMEOUT_MS = 8000;
+const OFFLINE_LOOKUP: RouteLookup = { status: 'failed', failure: 'offline' };
+
+export interface RouteInput {
+  /** Null for the current location. */
+  origin: PlaceInput | null;
+  destination: PlaceInput;
+}
+
+function isLocationFailure(failure: LookupFailure): boolean {
+  return failure === 'locationDenied' || failure === 'locationOff';
+}
+
+export function useRouteLookup(initialDestinationText: string) {
+  const { geocoder } = useServices();
+  const { requestLocationPermission } = useActions();
+  const isOnline = useIsOnline();
+  const [input, setInput] = useState<RouteInput>({
+    origin: null,
+    destination: { text: initialDestinationText },
+  });
+  const [lookup, setLookup] = useState<RouteLookup>({ status: 'idle' });
+  // Identifies the one request whose answer is still expected.
+  const pendingRequestRef = useRef<symbol | null>(null);
+  const { position, readPosition } = useCurrentPosition(
+    isOnline === true,
+    handleLocationFailure,
+  );
+
+  function handleLocationFailure(failure: LookupFailure) {
+    if (isLocationFailure(failure)) {
+      setInput(current => ({
+        ...current,
+        origin: current.origin ?? { text: '' },
+      }));
+      setLookup(current =>
+        current.status === 'idle' ? { status: 'failed', failure } : current,
+      );
+    }
+  }
+
+  function changeInput(newInput: RouteInput) {
+    pendingRequestRef.current = null;
+    setInput(newInput);
+    setLookup({ status: 'idle' });
+  }
+
+  async function startLookup({ origin, destination }: RouteInput) {
+    if (isOnline === false) {
+      return;
+    }
+    const request = Symbol();
+    pendingRequestRef.current = request;
+    const knownOrigin = origin ?? position;
+
+    async function locateAndResolve(): Promise<RouteLookup> {
+      const originInput = knownOrigin ?? (await readPosition());
+      if (pendingRequestRef.current === request) {
+        setLookup({ status: 'geocoding' });
+      }
+      return resolveRoute(geocoder, originInput, destination);
+    }
+
+    let result: RouteLookup;
+    try {
+      if (!knownOrigin) {
+        setLookup({ status: 'locating' });
+        // The timeout starts only after the permission dialog has closed.
+        await requestLocationPermission();
+      }
+      result = await rejectOnTimeout(locateAndResolve(), LOOKUP_TIMEOUT_MS);
+    } catch (error) {
+      result = { status: 'failed', failure: getLookupFailure(error) };
+      handleLocationFailure(result.failure);
+    }
+    if (pendingRequestRef.current === request) {
+      pendingRequestRef.current = null;
+      setLookup(result);
+    }
+  }
+
+  const isBlockedOffline = isOnline === false && lookup.status !== 'resolved';
+  return {
+    input,
+    lookup: isBlockedOffline ? OFFLINE_LOOKUP : lookup,
+    position,
+    changeInput,
+    startLookup,
+  };
+}
