@@ -1,0 +1,1 @@
+export { CalendarImportScreen } from './screens/CalendarImportScreen';

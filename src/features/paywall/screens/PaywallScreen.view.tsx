@@ -1,0 +1,71 @@
+import {
+  AppLogo,
+  ScreenLayout,
+  ScreenScrollView,
+} from '../../../components/common';
+import { AppButton, AppText, Column, IconButton } from '../../../components/ui';
+import { faXmark } from '../../../components/ui/icons';
+import { FREE_EVENT_CAP } from '../../../core/pro/eventCap';
+import type { PaywallReason } from '../../../navigation/types';
+import { BenefitList } from '../components/BenefitList';
+import {
+  PurchaseControls,
+  type PurchaseControlsProps,
+} from '../components/PurchaseControls';
+import { useIsLargeText } from '../../../theme';
+import { styles } from './PaywallScreen.styles';
+
+const MESSAGES_BY_REASON: Record<PaywallReason, string> = {
+  eventCap: `Your ${FREE_EVENT_CAP} free events are in use.\nGo Pro to save this one too.`,
+  template: 'This template comes with Pro.',
+  routine: 'Premium routines come with Pro.',
+  calendar: 'Calendar sync comes with Pro.',
+  upgrade: 'Be on time for everything in your week.',
+};
+
+interface PaywallScreenViewProps extends PurchaseControlsProps {
+  reason: PaywallReason;
+  isPro: boolean;
+  onClose(): void;
+}
+
+export function PaywallScreenView({
+  reason,
+  isPro,
+  onClose,
+  ...purchaseProps
+}: PaywallScreenViewProps) {
+  const isLargeText = useIsLargeText();
+  const controls = isPro ? (
+    <AppButton label="Continue" onPress={onClose} />
+  ) : (
+    <PurchaseControls {...purchaseProps} />
+  );
+  return (
+    <ScreenLayout
+      background="panel"
+      appBar={<IconButton icon={faXmark} label="Close" onPress={onClose} />}
+      footer={!isLargeText && controls}
+      footerStyle={styles.footer}
+    >
+      <ScreenScrollView>
+        <Column align="center" gap="s" style={styles.hero}>
+          <AppLogo size={88} />
+          <AppText role="heading" variant="hero" align="center">
+            {'Doorby '}
+            <AppText variant="hero" color="pro">
+              Pro
+            </AppText>
+          </AppText>
+          <AppText aria-live="polite" color="textSecondary" align="center">
+            {isPro
+              ? "You're subscribed. Thank you!"
+              : MESSAGES_BY_REASON[reason]}
+          </AppText>
+        </Column>
+        <BenefitList isUnlocked={isPro} />
+        {isLargeText && controls}
+      </ScreenScrollView>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,2 @@
+export { RoutineEditorScreen } from './screens/RoutineEditorScreen';
+export { RoutineListScreen } from './screens/RoutineListScreen';

@@ -1,0 +1,2 @@
+export { LegalScreen } from './screens/LegalScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
