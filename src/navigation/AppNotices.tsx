@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { NoticeCard } from '../components/common';
+import { Column, TextButton } from '../components/ui';
+import { faBell, faTriangleExclamation } from '../components/ui/icons';
+import { useActions, useStoreValue } from '../contexts';
+import { findActiveEvent } from '../core/events/eventCollection';
+import { SPACING } from '../theme';
+
+interface AppNoticesProps {
+  /** An event that started while the user was on another screen. */
+  startedEventId: string | null;
+}
+
+export function AppNotices({ startedEventId }: AppNoticesProps) {
+  const { requestEventNavigation } = useActions();
+  const hasWriteFailure = useStoreValue(state => state.hasWriteFailure);
+  const startedEvent = useStoreValue(state => {
+    const activeEvent = findActiveEvent(state);
+    return activeEvent?.id === startedEventId ? activeEvent : undefined;
+  });
+
+  if (!startedEvent && !hasWriteFailure) {
+    return null;
+  }
+  return (
+    <Column role="alert" aria-live="polite" gap="s" style={styles.notices}>
+      {startedEvent && (
+        <NoticeCard
+          icon={faBell}
+          tone="accent"
+          title="Time to start"
+          message={startedEvent.title}
+        >
+          <TextButton
+            label="Open countdown"
+            onPress={() => requestEventNavigation(startedEvent.id)}
+          />
+        </NoticeCard>
+      )}
+      {hasWriteFailure && (
+        <NoticeCard
+          icon={faTriangleExclamation}
+          tone="amber"
+          title="Couldn't save your last change"
+          message="Doorby keeps trying. Your phone may be low on space."
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { paddingHorizontal: SPACING.l, paddingVertical: SPACING.s },
+});
