@@ -6,6 +6,15 @@ function createPlatformProject(platform, testMatch) {
     preset: '@react-native/jest-preset',
     haste: { ...preset.haste, defaultPlatform: platform },
     testMatch,
+    fakeTimers: {
+      enableGlobally: true,
+      doNotFake: [
+        'nextTick',
+        'queueMicrotask',
+        'setImmediate',
+        'clearImmediate',
+      ],
+    },
     modulePathIgnorePatterns: ['<rootDir>/build/'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
     transformIgnorePatterns: [
