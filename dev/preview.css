@@ -33,6 +33,15 @@ body {
   display: none;
 }
 
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+[tabindex='-1']:focus {
+  outline: none;
+}
+
 /* react-native-web draws the thumb of an enabled Switch teal; phones use thumbColor. */
 div:has(+ input[role='switch']) {
   background-color: #fff !important;

@@ -15,6 +15,6 @@ export function getChromiumPath() {
   return executablePath;
 }
 
-export function launchChromium() {
-  return chromium.launch({ executablePath: getChromiumPath() });
+export function launchChromium(args = []) {
+  return chromium.launch({ executablePath: getChromiumPath(), args });
 }

@@ -5,7 +5,7 @@ import type { DeviceSeed } from '../fixtures/seedServices';
 const POLL_INTERVAL_MS = 20;
 const MAX_POLL_COUNT = 500;
 const CONTROL_SELECTOR =
-  'button, input, [role=radio], [role=checkbox], [role=link]';
+  'button, input, textarea, [role=radio], [role=checkbox], [role=link]';
 
 export type ScenarioStep = (services: FakeServices) => void | Promise<void>;
 
@@ -43,7 +43,7 @@ async function waitForControl(name: string): Promise<HTMLElement> {
 
 export function setInputValue(input: HTMLElement, text: string): void {
   // React ignores an input event unless the value was set through the prototype.
-  Reflect.set(HTMLInputElement.prototype, 'value', text, input);
+  Reflect.set(Object.getPrototypeOf(input), 'value', text, input);
   input.dispatchEvent(new Event('input', { bubbles: true }));
 }
 

@@ -1,5 +1,5 @@
 export * from './colors';
 export * from './createStylesHook';
+export * from './layoutHooks';
 export * from './ThemeProvider';
 export * from './tokens';
-export * from './useIsLargeText';

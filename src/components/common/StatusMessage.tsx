@@ -38,5 +38,9 @@ export function StatusMessage({
 
 const styles = StyleSheet.create({
   container: { paddingVertical: SPACING.s },
-  texts: { alignSelf: 'stretch' },
+  texts: {
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACING.l,
+    paddingBottom: SPACING.xs,
+  },
 });

@@ -43,7 +43,8 @@ function RoutineNameForm({
       <RowPanel>
         <LabeledInput
           label="Routine name"
-          placeholder="Weekday morning"
+          placeholder="What is it for?"
+          multiline
           variant="title"
           value={name}
           errorMessage={errorMessage}

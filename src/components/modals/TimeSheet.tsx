@@ -58,7 +58,7 @@ function TimeForm({
     <SheetBody footer={<AppButton label="Set" onPress={handleSubmit} />}>
       <AppTextInput
         label="Time"
-        variant="hero"
+        variant="heading"
         hasBackground
         value={text}
         keyboardType="numbers-and-punctuation"

@@ -15,13 +15,18 @@ export interface AppTextInputProps extends TextInputProps {
   label: string;
   variant?: TextVariant;
   hasBackground?: boolean;
+  onChangeText(text: string): void;
+  onSubmitEditing?(): void;
   ref?: Ref<TextInput>;
 }
 
+/** Holds one line of text. With multiline, that line wraps instead of scrolling. */
 export function AppTextInput({
   label,
   variant = 'label',
   hasBackground,
+  onChangeText,
+  onSubmitEditing,
   style,
   ...inputProps
 }: AppTextInputProps) {
@@ -29,16 +34,34 @@ export function AppTextInput({
   const styles = useStyles();
   // lineHeight is omitted: it misaligns the text of a single-line input on iOS.
   const { fontFamily, fontSize } = TEXT_STYLES[variant];
+
+  // A multiline input accepts line breaks from the clipboard or a hardware keyboard.
+  function handleTextChange(text: string) {
+    if (
+      text.replace('\n', '') === inputProps.value &&
+      text !== inputProps.value
+    ) {
+      onSubmitEditing?.();
+    } else {
+      onChangeText(text.replace(/[\r\n]+/g, ' '));
+    }
+  }
+
   return (
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.placeholder}
       returnKeyType="done"
       underlineColorAndroid="transparent"
+      submitBehavior="blurAndSubmit"
+      scrollEnabled={false}
+      onChangeText={handleTextChange}
+      onSubmitEditing={onSubmitEditing}
       {...inputProps}
       style={[
         styles.input,
         { fontFamily, fontSize },
+        inputProps.multiline && styles.multiline,
         hasBackground && styles.background,
         style,
       ]}
@@ -55,6 +78,8 @@ const useStyles = createStylesHook(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // iOS aligns multiline text to the top, so padding centres a single line.
+  multiline: { paddingTop: SPACING.m, paddingBottom: SPACING.m },
   background: {
     paddingHorizontal: SPACING.m,
     paddingVertical: SPACING.s,

@@ -16,6 +16,8 @@ interface ListRowProps extends Pick<
   titleVariant?: 'label' | 'title';
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -25,6 +27,7 @@ export function ListRow({
   titleVariant = 'label',
   leading,
   trailing,
+  children,
   ...pressableProps
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
@@ -40,6 +43,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {children}
       </View>
       {trailing}
     </View>
@@ -52,7 +56,9 @@ export function ListRow({
 }
 
 export function DisclosureIcon() {
-  return <AppIcon icon={faChevronRight} size={13} color="textSecondary" />;
+  return useIsLargeText() ? null : (
+    <AppIcon icon={faChevronRight} size={13} color="textSecondary" />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -50,5 +50,5 @@ export function Row({
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   row: { flexDirection: 'row' },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', maxWidth: '100%' },
 });

@@ -60,7 +60,7 @@ export function TaskRow({
         { transform: [{ translateY: drag.translateY }] },
       ]}
     >
-      <Row canWrap justify="flex-end">
+      <Row canWrap justify="flex-end" style={isLargeText && styles.largeRow}>
         <ReorderHandle
           taskName={taskName}
           positionText={`${index + 1} of ${props.taskCount}`}
@@ -71,6 +71,7 @@ export function TaskRow({
           ref={props.inputRef}
           label={`Task ${index + 1} name`}
           placeholder="Task name"
+          multiline
           value={task.name}
           autoFocus={props.shouldAutoFocus}
           returnKeyType="next"
@@ -121,6 +122,7 @@ const useStyles = createStylesHook(colors => ({
     boxShadow: OVERLAY_SHADOW,
   },
   input: { flexGrow: 1, flexBasis: 0, marginRight: SPACING.s },
+  largeRow: { paddingBottom: SPACING.s },
   largeInput: { flexBasis: '70%' },
   details: { paddingHorizontal: SPACING.l },
   suggestion: {

@@ -9,6 +9,7 @@ import {
 import { formatDistance } from '../../../core/commute/distance';
 import { PARKING_MIN } from '../../../core/commute/estimate';
 import { COMMUTE_LIMIT } from '../../../core/input/limits';
+import { useIsLargeText } from '../../../theme';
 import { formatCount } from '../../../utils/text';
 import type { CommuteMinutes } from '../hooks/useCommuteMinutes';
 import type { ResolvedRoute } from '../resolveRoute';
@@ -35,6 +36,7 @@ export function EstimateSummary({
   minutes,
   regionCode,
 }: EstimateSummaryProps) {
+  const isLargeText = useIsLargeText();
   const estimatedMin = minutes.getEstimatedMin(minutes.mode) ?? 0;
   const isTooFar = estimatedMin > COMMUTE_LIMIT.max;
   const color = isTooFar ? 'amber' : 'accent';
@@ -44,7 +46,7 @@ export function EstimateSummary({
   return (
     <Column gap="s" align="center">
       <Row accessible gap="s" align="baseline" justify="center" canWrap>
-        <AppText variant="display" color={color}>
+        <AppText variant={isLargeText ? 'hero' : 'display'} color={color}>
           {estimatedMin}
         </AppText>
         <AppText variant="subheading" color={color}>

@@ -1,6 +1,6 @@
-import { StatusMessage } from '../../../components/common';
+import { NoticeCard } from '../../../components/common';
 import {
-  AppButton,
+  TextButton,
   useAnnouncement,
   type IconDefinition,
 } from '../../../components/ui';
@@ -58,29 +58,25 @@ export function LookupFailureMessage({
 }: LookupFailureMessageProps) {
   const { icon, message } = DISPLAY_BY_FAILURE[failure];
   useAnnouncement(`${FAILURE_TITLE}. ${message}`);
+
+  function renderAction() {
+    if (failure === 'locationDenied') {
+      return (
+        <TextButton label="Open system settings" onPress={onOpenSettings} />
+      );
+    }
+    const canRetry = failure === 'timeout' || failure === 'lookupFailed';
+    return canRetry && <TextButton label="Try again" onPress={onRetry} />;
+  }
+
   return (
-    <StatusMessage
+    <NoticeCard
       icon={icon}
       tone="amber"
       title={FAILURE_TITLE}
       message={message}
     >
-      {failure === 'locationDenied' && (
-        <AppButton
-          label="Open system settings"
-          variant="tinted"
-          size="small"
-          onPress={onOpenSettings}
-        />
-      )}
-      {(failure === 'timeout' || failure === 'lookupFailed') && (
-        <AppButton
-          label="Try again"
-          variant="tinted"
-          size="small"
-          onPress={onRetry}
-        />
-      )}
-    </StatusMessage>
+      {renderAction()}
+    </NoticeCard>
   );
 }

@@ -1,4 +1,5 @@
 import { ProgressMessage, StatusMessage } from '../../../components/common';
+import { Panel } from '../../../components/ui';
 import { faRoute } from '../../../components/ui/icons';
 import type { CommuteMinutes } from '../hooks/useCommuteMinutes';
 import type { RouteForm } from '../hooks/useRouteForm';
@@ -22,16 +23,26 @@ export function LookupOutcome({
   switch (lookup.status) {
     case 'idle':
       return (
-        <StatusMessage
-          icon={faRoute}
-          title="Where to?"
-          message="Type where you're going to see the minutes for each way of getting there."
-        />
+        <Panel>
+          <StatusMessage
+            icon={faRoute}
+            title="Where to?"
+            message="Type a destination to see how long it takes."
+          />
+        </Panel>
       );
     case 'locating':
-      return <ProgressMessage message="Finding your location…" />;
+      return (
+        <Panel>
+          <ProgressMessage message="Finding your location…" />
+        </Panel>
+      );
     case 'geocoding':
-      return <ProgressMessage message="Looking that up…" />;
+      return (
+        <Panel>
+          <ProgressMessage message="Looking that up…" />
+        </Panel>
+      );
     case 'failed':
       return (
         <LookupFailureMessage
@@ -42,11 +53,13 @@ export function LookupOutcome({
       );
     case 'resolved':
       return (
-        <EstimateSummary
-          route={lookup}
-          minutes={minutes}
-          regionCode={regionCode}
-        />
+        <Panel>
+          <EstimateSummary
+            route={lookup}
+            minutes={minutes}
+            regionCode={regionCode}
+          />
+        </Panel>
       );
   }
 }

@@ -5,7 +5,7 @@ import {
   ScreenLayout,
   ScreenScrollView,
 } from '../../../components/common';
-import { AppButton, Panel } from '../../../components/ui';
+import { AppButton } from '../../../components/ui';
 import type { RecentDestination } from '../../../core/history/recentInput';
 import {
   LookupOutcome,
@@ -82,9 +82,7 @@ export function CommuteScreenView({
         )}
         <ModeSelector minutes={minutes} />
         {(status !== 'idle' || !showsRecents) && (
-          <Panel>
-            <LookupOutcome {...outcomeProps} />
-          </Panel>
+          <LookupOutcome {...outcomeProps} />
         )}
         <ManualMinutesPanel minutes={minutes} inputRef={minutesInputRef} />
         {showsRecents && (

@@ -3,21 +3,23 @@ import {
   ScreenLayout,
   ScreenScrollView,
 } from '../../../components/common';
-import { LabeledInput, RowPanel } from '../../../components/ui';
+import { AppButton, LabeledInput, RowPanel } from '../../../components/ui';
 import type { DraftArrival, EventDraft } from '../../../core/drafts/eventDraft';
 import type { EventDraftErrors } from '../../../core/drafts/validateEventDraft';
 import type { FormRefs, LocalClock } from '../../../hooks';
+import { useIsLargeText } from '../../../theme';
 import { ArrivalField } from '../components/editor/ArrivalField';
 import {
   CommutePrompt,
   CommuteSection,
   type CommutePromptProps,
 } from '../components/editor/CommuteSection';
-import { EditorFooter } from '../components/editor/EditorFooter';
 import { ReminderSection } from '../components/editor/ReminderSection';
 import { RepeatField } from '../components/editor/RepeatField';
+import { SchedulePreview } from '../components/editor/SchedulePreview';
 import { TasksSection } from '../components/editor/TasksSection';
 import type { UpdateDraft } from '../hooks/useEventDraft';
+import { styles } from './EventEditorScreen.styles';
 
 interface EventEditorScreenViewProps {
   title: string;
@@ -44,17 +46,26 @@ export function EventEditorScreenView({
   onChange,
   ...props
 }: EventEditorScreenViewProps) {
+  // With large text, a pinned preview would leave no room above the keyboard.
+  const isLargeText = useIsLargeText();
+  const previewProps = { draft, arrival, clock };
+  const saveButton = (
+    <AppButton
+      label="Save"
+      isBusy={props.isSaving}
+      onPress={props.onSave}
+      style={styles.saveButton}
+    />
+  );
   return (
     <ScreenLayout
       appBar={<AppBar title={props.title} onBack={props.onBack} />}
       footer={
-        <EditorFooter
-          draft={draft}
-          arrival={arrival}
-          clock={clock}
-          isSaving={props.isSaving}
-          onSave={props.onSave}
-        />
+        isLargeText ? (
+          saveButton
+        ) : (
+          <SchedulePreview {...previewProps}>{saveButton}</SchedulePreview>
+        )
       }
     >
       <ScreenScrollView ref={formRefs.scrollViewRef}>
@@ -63,6 +74,7 @@ export function EventEditorScreenView({
             label="Title"
             placeholder="Where are you going?"
             variant="title"
+            multiline
             value={draft.title}
             errorMessage={errors.title}
             onChangeText={title => onChange({ title })}
@@ -79,6 +91,7 @@ export function EventEditorScreenView({
             onChange={repeatWeekdays => onChange({ repeatWeekdays })}
           />
         </RowPanel>
+        {isLargeText && <SchedulePreview {...previewProps} />}
         <TasksSection
           draft={draft}
           readOnlyTaskIds={props.readOnlyTaskIds}

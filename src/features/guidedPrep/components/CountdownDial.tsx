@@ -19,7 +19,7 @@ import { LevelCrossFade } from './LevelCrossFade';
 import { ProgressRing, RING_WIDTH_RATIO } from './ProgressRing';
 
 /** Longer countdown text shrinks to the width of this many characters. */
-const FULL_SIZE_CHARACTER_COUNT = 5.5;
+const FULL_SIZE_CHARACTER_COUNT = 5;
 
 function formatSpokenCountdown(taskName: string, remainingMs: number): string {
   const minutesText = formatCount(

@@ -1,10 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsLargeText } from '../../../theme';
+import { useIsLargeText, useIsShortScreen } from '../../../theme';
 
 export const MAX_DIAL_SIZE = 282;
 const MIN_DIAL_SIZE = 170;
-const COMPACT_HEIGHT_THRESHOLD = 700;
 /** The height of everything on the screen except the dial. */
 const RESERVED_HEIGHT = { regular: 470, compact: 376 };
 
@@ -13,7 +12,7 @@ export function useRunLayout() {
   const { top, bottom } = useSafeAreaInsets();
   const safeHeight = useWindowDimensions().height - top - bottom;
   const isLargeText = useIsLargeText();
-  const isCompact = safeHeight < COMPACT_HEIGHT_THRESHOLD;
+  const isCompact = useIsShortScreen();
   const availableSize =
     safeHeight - RESERVED_HEIGHT[isCompact ? 'compact' : 'regular'];
   return {

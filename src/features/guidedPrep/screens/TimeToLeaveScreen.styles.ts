@@ -4,5 +4,5 @@ import { SIZES, SPACING } from '../../../theme';
 export const styles = StyleSheet.create({
   // Balances the Close button, so that the title is centred.
   appBar: { paddingRight: SIZES.touchTarget },
-  hero: { marginTop: -SPACING.m, marginBottom: SPACING.s },
+  hero: { marginBottom: SPACING.s },
 });

@@ -19,6 +19,7 @@ import {
   formatRunResult,
   projectRun,
 } from '../../../core/guidedPrep/projection';
+import { useIsShortScreen } from '../../../theme';
 import {
   JourneyPanel,
   type JourneyPanelProps,
@@ -40,6 +41,7 @@ export function TimeToLeaveScreenView({
   ...journeyProps
 }: TimeToLeaveScreenViewProps) {
   const { event, clock, projectedArrivalAt } = journeyProps;
+  const isShortScreen = useIsShortScreen();
   const projection = projectRun(event, clock.now);
   return (
     <ScreenLayout
@@ -54,7 +56,9 @@ export function TimeToLeaveScreenView({
     >
       <ScreenScrollView>
         <Column align="center" gap="m" style={styles.hero}>
-          <IconTile icon={faDoorOpen} tone="filled" size={96} />
+          {!isShortScreen && (
+            <IconTile icon={faDoorOpen} tone="filled" size={96} />
+          )}
           <AppText role="heading" variant="hero" align="center">
             Time to leave
           </AppText>

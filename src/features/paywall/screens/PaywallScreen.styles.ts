@@ -3,5 +3,5 @@ import { SPACING } from '../../../theme';
 
 export const styles = StyleSheet.create({
   hero: { marginTop: -SPACING.m },
-  footer: { borderTopWidth: 0 },
+  borderlessFooter: { borderTopWidth: 0 },
 });

@@ -7,12 +7,12 @@ import { AppButton, AppText, Column, IconButton } from '../../../components/ui';
 import { faXmark } from '../../../components/ui/icons';
 import { FREE_EVENT_CAP } from '../../../core/pro/eventCap';
 import type { PaywallReason } from '../../../navigation/types';
+import { useIsLargeText, useIsShortScreen } from '../../../theme';
 import { BenefitList } from '../components/BenefitList';
 import {
   PurchaseControls,
   type PurchaseControlsProps,
 } from '../components/PurchaseControls';
-import { useIsLargeText } from '../../../theme';
 import { styles } from './PaywallScreen.styles';
 
 const MESSAGES_BY_REASON: Record<PaywallReason, string> = {
@@ -36,6 +36,7 @@ export function PaywallScreenView({
   ...purchaseProps
 }: PaywallScreenViewProps) {
   const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
   const controls = isPro ? (
     <AppButton label="Continue" onPress={onClose} />
   ) : (
@@ -46,11 +47,11 @@ export function PaywallScreenView({
       background="panel"
       appBar={<IconButton icon={faXmark} label="Close" onPress={onClose} />}
       footer={!isLargeText && controls}
-      footerStyle={styles.footer}
+      footerStyle={isShortScreen ? undefined : styles.borderlessFooter}
     >
       <ScreenScrollView>
         <Column align="center" gap="s" style={styles.hero}>
-          <AppLogo size={88} />
+          {!isShortScreen && <AppLogo size={88} />}
           <AppText role="heading" variant="hero" align="center">
             {'Doorby '}
             <AppText variant="hero" color="pro">

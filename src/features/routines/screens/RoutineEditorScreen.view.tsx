@@ -49,7 +49,8 @@ export function RoutineEditorScreenView({
         <RowPanel>
           <LabeledInput
             label="Routine name"
-            placeholder="Weekday morning"
+            placeholder="What is it for?"
+            multiline
             variant="title"
             value={draft.name}
             errorMessage={errors.name}

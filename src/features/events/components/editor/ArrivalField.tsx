@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   DateSheet,
   TimeSheet,
@@ -39,7 +39,7 @@ export function ArrivalField({
       <ListRow
         title="Arrive"
         trailing={
-          <Row gap="s" canWrap style={styles.chips}>
+          <Row gap="s" canWrap>
             <ValueChip
               text={dateText}
               aria-label={`Date, ${dateText}`}
@@ -72,7 +72,3 @@ export function ArrivalField({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { maxWidth: '100%' },
-});

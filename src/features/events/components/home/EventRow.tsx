@@ -1,6 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { AppText, ClockTimeText, ListRow } from '../../../../components/ui';
+import {
+  AppText,
+  ClockTimeText,
+  ListRow,
+  Row,
+} from '../../../../components/ui';
 import { isEventOpen } from '../../../../core/events/status';
 import {
   formatRunResult,
@@ -14,7 +19,11 @@ import {
 } from '../../../../core/time/timeFormat';
 import type { PrepEvent } from '../../../../core/types';
 import type { LocalClock } from '../../../../hooks';
-import { createStylesHook, SPACING } from '../../../../theme';
+import {
+  createStylesHook,
+  SPACING,
+  useIsNarrowScreen,
+} from '../../../../theme';
 import { EventStatusBadge } from '../EventStatusBadge';
 
 interface EventRowProps {
@@ -56,17 +65,23 @@ function StartTimeColumn({ event, clock }: Omit<EventRowProps, 'onPress'>) {
   );
 }
 
-export const EventRow = memo(({ event, clock, onPress }: EventRowProps) => (
-  <ListRow
-    title={event.title}
-    subtitle={formatSubtitle(event, clock)}
-    leading={
-      isEventOpen(event) && <StartTimeColumn event={event} clock={clock} />
-    }
-    trailing={<EventStatusBadge status={event.status} />}
-    onPress={() => onPress(event.id)}
-  />
-));
+export const EventRow = memo(({ event, clock, onPress }: EventRowProps) => {
+  const styles = useStyles();
+  const isOpen = isEventOpen(event);
+  const isBadgeBelow = useIsNarrowScreen() && isOpen;
+  const badge = <EventStatusBadge status={event.status} />;
+  return (
+    <ListRow
+      title={event.title}
+      subtitle={formatSubtitle(event, clock)}
+      leading={isOpen && <StartTimeColumn event={event} clock={clock} />}
+      trailing={!isBadgeBelow && badge}
+      onPress={() => onPress(event.id)}
+    >
+      {isBadgeBelow && <Row style={styles.badgeRow}>{badge}</Row>}
+    </ListRow>
+  );
+});
 
 const useStyles = createStylesHook(colors => ({
   column: {
@@ -75,5 +90,6 @@ const useStyles = createStylesHook(colors => ({
     borderRightWidth: 1,
     borderColor: colors.border,
   },
+  badgeRow: { marginTop: SPACING.xs },
   wideColumn: { minWidth: 80 },
 }));

@@ -23,7 +23,12 @@ import { getLocalDate } from '../../../../core/time/localTime';
 import { formatClockTime } from '../../../../core/time/timeFormat';
 import type { PrepEvent } from '../../../../core/types';
 import type { LocalClock } from '../../../../hooks';
-import { createStylesHook, RADII, SPACING } from '../../../../theme';
+import {
+  createStylesHook,
+  RADII,
+  SPACING,
+  useIsLargeText,
+} from '../../../../theme';
 import { ScheduleLegend } from './ScheduleLegend';
 
 interface NextStartBannerProps {
@@ -52,6 +57,7 @@ export function NextStartBanner({
   onStart,
 }: NextStartBannerProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const runningTask = findRunningTask(event);
   const remainingMs = event.startAt - clock.now;
   const remainingText =
@@ -81,13 +87,16 @@ export function NextStartBanner({
           />
         </Row>
         {runningTask ? (
-          <AppText variant="hero" color="onAccent">
+          <AppText
+            variant={isLargeText ? 'subheading' : 'hero'}
+            color="onAccent"
+          >
             {runningTask.name}
           </AppText>
         ) : (
           <ClockTimeText
             text={formatClockTime(event.startAt, clock, clock.today)}
-            variant="display"
+            variant={isLargeText ? 'heading' : 'display'}
             color="onAccent"
           />
         )}

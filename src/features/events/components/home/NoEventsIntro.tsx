@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { StatusMessage } from '../../../../components/common';
 import { AppButton, AppText, Column, Panel } from '../../../../components/ui';
 import { faMugHot, faPlus } from '../../../../components/ui/icons';
-import { SPACING } from '../../../../theme';
+import { SPACING, useIsLargeText } from '../../../../theme';
 import { PlanIllustration } from './PlanIllustration';
 
 interface NoEventsIntroProps {
@@ -16,9 +16,10 @@ export function NoEventsIntro({
   onCreateEvent,
   onOpenTemplates,
 }: NoEventsIntroProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Column gap="xl" style={styles.intro}>
-      <PlanIllustration uses24HourClock={uses24HourClock} />
+      {!isLargeText && <PlanIllustration uses24HourClock={uses24HourClock} />}
       <Column gap="s">
         <AppText role="heading" variant="heading" align="center">
           No events yet

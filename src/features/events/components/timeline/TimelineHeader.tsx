@@ -111,7 +111,7 @@ export function TimelineHeader(props: TimelineHeaderProps) {
 
 const useStyles = createStylesHook(colors => ({
   header: { paddingHorizontal: SPACING.xs },
-  texts: { flexGrow: 1, flexBasis: 150 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   pill: {
     paddingHorizontal: SPACING.m,
     paddingVertical: SPACING.s,

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ScheduleBar } from '../../../../components/common';
 import {
-  AppButton,
   AppText,
   ClockTimeText,
   Column,
@@ -22,24 +22,22 @@ import { omitTrailingBlankTask } from '../../../../core/input/validation';
 import { formatClockTime } from '../../../../core/time/timeFormat';
 import { MINUTE_MS } from '../../../../core/time/units';
 import type { LocalClock } from '../../../../hooks';
-import { SPACING, useIsLargeText } from '../../../../theme';
+import { SPACING } from '../../../../theme';
 
-interface EditorFooterProps {
+interface SchedulePreviewProps {
   draft: EventDraft;
   arrival: DraftArrival;
   clock: LocalClock;
-  isSaving: boolean;
-  onSave(): void;
+  /** Shown beside the start time. */
+  children?: ReactNode;
 }
 
-export function EditorFooter({
+export function SchedulePreview({
   draft,
   arrival,
   clock,
-  isSaving,
-  onSave,
-}: EditorFooterProps) {
-  const isLargeText = useIsLargeText();
+  children,
+}: SchedulePreviewProps) {
   const { arrivalAt, date } = arrival;
   const schedule = {
     arrivalAt,
@@ -60,7 +58,8 @@ export function EditorFooter({
   );
 
   return (
-    <>
+    <View>
+      {' '}
       <FieldMessage
         color="amber"
         message={
@@ -75,12 +74,12 @@ export function EditorFooter({
       <Row gap="s" style={styles.summary}>
         <Column accessible isFlexible>
           <AppText variant="detail" color="textSecondary">
-            {isLargeText ? 'Start' : 'Start getting ready'}
+            Start getting ready
           </AppText>
           <Row align="baseline" canWrap style={styles.times}>
             <ClockTimeText
               text={formatClockTime(startAt, clock, date)}
-              variant={isLargeText ? 'title' : 'heading'}
+              variant="heading"
               color="accent"
             />
             <AppText variant="detail" color="textSecondary">
@@ -90,19 +89,13 @@ export function EditorFooter({
             </AppText>
           </Row>
         </Column>
-        <AppButton
-          label="Save"
-          isBusy={isSaving}
-          onPress={onSave}
-          style={styles.saveButton}
-        />
+        {children}
       </Row>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { marginTop: SPACING.m },
   times: { columnGap: 6 },
-  saveButton: { minWidth: '36%' },
 });
