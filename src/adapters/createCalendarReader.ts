@@ -29,7 +29,10 @@ export function createCalendarReader(): CalendarReader {
     },
     async getCalendars() {
       const calendars = await RNCalendarEvents.findCalendars();
-      return calendars.map(calendar => ({
+      // The store selects the first calendar until the user chooses one.
+      const primaryCalendars = calendars.filter(({ isPrimary }) => isPrimary);
+      const otherCalendars = calendars.filter(({ isPrimary }) => !isPrimary);
+      return [...primaryCalendars, ...otherCalendars].map(calendar => ({
         id: calendar.id,
         title: calendar.title ?? '',
         accountName: calendar.source ?? '',

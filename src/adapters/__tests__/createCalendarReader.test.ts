@@ -65,6 +65,22 @@ describe('getCalendars', () => {
     ]);
   });
 
+  it('lists the primary calendar first', async () => {
+    RNCalendarEvents.findCalendars.mockResolvedValue([
+      { id: 'birthdays', isPrimary: false },
+      { id: 'holidays' },
+      { id: 'personal', isPrimary: true },
+    ]);
+
+    const calendars = await reader.getCalendars();
+
+    expect(calendars.map(({ id }) => id)).toEqual([
+      'personal',
+      'birthdays',
+      'holidays',
+    ]);
+  });
+
   it('maps null text to empty strings', async () => {
     RNCalendarEvents.findCalendars.mockResolvedValue([
       { id: '1', title: null, source: null },
