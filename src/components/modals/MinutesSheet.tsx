@@ -18,6 +18,7 @@ import {
   AppTextInput,
   Column,
   FieldMessage,
+  NUMERIC_INPUT_PROPS,
   IconButton,
   Row,
   ValueChip,
@@ -82,8 +83,7 @@ function MinutesForm({
             variant={isLargeText || text.length > 4 ? 'heading' : 'display'}
             placeholder="–"
             value={text}
-            keyboardType="numbers-and-punctuation"
-            autoCorrect={false}
+            {...NUMERIC_INPUT_PROPS}
             selectTextOnFocus
             onChangeText={handleTextChange}
             onSubmitEditing={handleSubmit}

@@ -1,5 +1,4 @@
 import {
-  useCallback,
   useContext,
   useEffect,
   useId,
@@ -28,14 +27,42 @@ interface OverlayProps extends OverlayControl {
   renderContent(progress: Animated.Value): ReactNode;
 }
 
-function MountedOverlay({
+/** Drives progress, so that the entrance starts only once the content is mounted. */
+function Backdrop({
   isOpen,
   onClose,
-  renderContent,
-  onExitEnd,
-}: OverlayProps & { onExitEnd(): void }) {
-  const id = useId();
+  progress,
+}: OverlayControl & { progress: Animated.Value }) {
   const colors = useColors();
+
+  useEffect(() => {
+    Animated.timing(progress, {
+      toValue: isOpen ? 1 : 0,
+      duration: isOpen ? DURATIONS_MS.overlayEnter : DURATIONS_MS.overlayExit,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    }).start();
+  }, [isOpen, progress]);
+
+  return (
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: colors.backdrop, opacity: progress },
+      ]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}
+
+function MountedOverlay({ isOpen, onClose, renderContent }: OverlayProps) {
+  const id = useId();
   const setOverlay = useContext(OverlayContext);
   const [progress] = useState(() => new Animated.Value(0));
 
@@ -47,40 +74,12 @@ function MountedOverlay({
   useLayoutEffect(() => {
     const element = (
       <>
-        <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: colors.backdrop, opacity: progress },
-          ]}
-        >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-        </Animated.View>
+        <Backdrop isOpen={isOpen} onClose={onClose} progress={progress} />
         {renderContent(progress)}
       </>
     );
     setOverlay(id, { element, isOpen, onClose });
   });
-
-  useEffect(() => {
-    const duration = isOpen
-      ? DURATIONS_MS.overlayEnter
-      : DURATIONS_MS.overlayExit;
-    Animated.timing(progress, {
-      toValue: isOpen ? 1 : 0,
-      duration,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    }).start();
-    if (!isOpen) {
-      const timeoutId = setTimeout(onExitEnd, duration);
-      return () => clearTimeout(timeoutId);
-    }
-  }, [isOpen, onExitEnd, progress]);
 
   return null;
 }
@@ -88,11 +87,20 @@ function MountedOverlay({
 /** Shows content in the OverlayHost while isOpen, and until its exit has animated. */
 export function Overlay(props: OverlayProps) {
   const [isMounted, setIsMounted] = useState(false);
-  const handleExitEnd = useCallback(() => setIsMounted(false), []);
   if (props.isOpen && !isMounted) {
     setIsMounted(true);
   }
-  return isMounted ? (
-    <MountedOverlay {...props} onExitEnd={handleExitEnd} />
-  ) : null;
+
+  const isExiting = isMounted && !props.isOpen;
+  useEffect(() => {
+    if (isExiting) {
+      const timeoutId = setTimeout(
+        () => setIsMounted(false),
+        DURATIONS_MS.overlayExit,
+      );
+      return () => clearTimeout(timeoutId);
+    }
+  }, [isExiting]);
+
+  return isMounted ? <MountedOverlay {...props} /> : null;
 }

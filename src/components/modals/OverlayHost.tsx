@@ -56,6 +56,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
           {[...entriesById].map(([id, entry]) => (
             <View
               key={id}
+              collapsable={false}
               aria-hidden={entry !== topEntry}
               onAccessibilityEscape={entry.onClose}
               style={[StyleSheet.absoluteFill, !entry.isOpen && styles.closing]}

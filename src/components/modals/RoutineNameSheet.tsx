@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { validateRoutineName } from '../../core/drafts/routineDraft';
+import { DURATIONS_MS } from '../../theme';
 import { AppButton, LabeledInput, RowPanel } from '../ui';
 import { BottomSheet, SheetBody } from './BottomSheet';
 import type { OverlayControl } from './Overlay';
@@ -49,7 +50,7 @@ function RoutineNameForm({
           value={name}
           errorMessage={errorMessage}
           autoFocus
-          selectTextOnFocus
+          autoFocusDelayMs={DURATIONS_MS.overlayEnter}
           onChangeText={setName}
           onSubmitEditing={handleSubmit}
         />

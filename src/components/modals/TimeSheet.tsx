@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { parseTimeOfDay } from '../../core/input/parseTimeOfDay';
 import { formatMinuteOfDay } from '../../core/time/timeFormat';
-import { AppButton, AppTextInput, FieldMessage } from '../ui';
+import {
+  AppButton,
+  AppTextInput,
+  FieldMessage,
+  NUMERIC_INPUT_PROPS,
+} from '../ui';
 import { BottomSheet, SheetBody } from './BottomSheet';
 import type { OverlayControl } from './Overlay';
 import { TimeWheels } from './TimeWheels';
@@ -61,8 +66,7 @@ function TimeForm({
         variant="heading"
         hasBackground
         value={text}
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
+        {...NUMERIC_INPUT_PROPS}
         selectTextOnFocus
         onChangeText={setTypedText}
         onSubmitEditing={handleSubmit}

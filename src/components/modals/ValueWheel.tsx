@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import {
   Pressable,
   ScrollView,
@@ -37,7 +37,8 @@ export function ValueWheel({
   const scrollViewRef = useRef<ScrollView>(null);
   const centeredIndexRef = useRef(selectedIndex);
 
-  useEffect(() => {
+  // A passive effect could run after the next scroll event and abort a fling.
+  useLayoutEffect(() => {
     // The two differ after a tap or typing, but not while the user scrolls.
     if (centeredIndexRef.current !== selectedIndex) {
       centeredIndexRef.current = selectedIndex;
@@ -80,7 +81,7 @@ export function ValueWheel({
       />
       <ScrollView
         ref={scrollViewRef}
-        aria-hidden
+        importantForAccessibility="no-hide-descendants"
         nestedScrollEnabled
         showsVerticalScrollIndicator={false}
         snapToInterval={rowHeight}

@@ -1,5 +1,5 @@
-import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import {
   createStylesHook,
   RADII,
@@ -10,11 +10,25 @@ import {
   type TextVariant,
 } from '../../theme';
 
+const IS_ANDROID = Platform.OS === 'android';
+
+/** A keyboard that starts with digits and also has the letters of "1h 30" and "5 pm". */
+export const NUMERIC_INPUT_PROPS = {
+  keyboardType: IS_ANDROID ? 'visible-password' : 'numbers-and-punctuation',
+  autoCorrect: false,
+  importantForAutofill: 'no',
+} as const;
+
 export interface AppTextInputProps extends TextInputProps {
   /** The accessible name. */
   label: string;
   variant?: TextVariant;
   hasBackground?: boolean;
+  /**
+   * Android applies autoFocus before layout, which scrolls to the top, and before a
+   * new Modal has window focus, which shows no keyboard. There it is delayed.
+   */
+  autoFocusDelayMs?: number;
   onChangeText(text: string): void;
   onSubmitEditing?(): void;
   ref?: Ref<TextInput>;
@@ -25,6 +39,9 @@ export function AppTextInput({
   label,
   variant = 'label',
   hasBackground,
+  autoFocus,
+  autoFocusDelayMs = 100,
+  ref,
   onChangeText,
   onSubmitEditing,
   style,
@@ -34,6 +51,18 @@ export function AppTextInput({
   const styles = useStyles();
   // lineHeight is omitted: it misaligns the text of a single-line input on iOS.
   const { fontFamily, fontSize } = TEXT_STYLES[variant];
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+
+  useEffect(() => {
+    if (autoFocus && IS_ANDROID) {
+      const timeoutId = setTimeout(
+        () => inputRef.current?.focus(),
+        autoFocusDelayMs,
+      );
+      return () => clearTimeout(timeoutId);
+    }
+  }, [autoFocus, autoFocusDelayMs]);
 
   // A multiline input accepts line breaks from the clipboard or a hardware keyboard.
   function handleTextChange(text: string) {
@@ -49,7 +78,9 @@ export function AppTextInput({
 
   return (
     <TextInput
+      ref={inputRef}
       aria-label={label}
+      autoFocus={autoFocus && !IS_ANDROID}
       placeholderTextColor={colors.placeholder}
       returnKeyType="done"
       underlineColorAndroid="transparent"

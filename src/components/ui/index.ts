@@ -4,6 +4,7 @@ export * from './AppPressable';
 export * from './AppText';
 export * from './AppTextInput';
 export * from './ClockTimeText';
+export * from './ConnectorLine';
 export * from './FieldMessage';
 export * from './IconButton';
 export * from './IconTile';

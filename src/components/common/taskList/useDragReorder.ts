@@ -50,7 +50,6 @@ export function useDragReorder({
         );
       },
       onDragStart() {
-        dragOffsetY.setValue(0);
         setDrag({
           fromIndex: index,
           toIndex: index,
@@ -67,6 +66,7 @@ export function useDragReorder({
         }
       },
       onDragEnd(offsetY) {
+        dragOffsetY.setValue(0);
         setDrag(null);
         setScrollLocked(false);
         onReorder(index, getDropIndex(getRowHeights(), index, offsetY));

@@ -8,6 +8,7 @@ import {
 import {
   AppTextInput,
   FieldMessage,
+  NUMERIC_INPUT_PROPS,
   ListRow,
   RowPanel,
 } from '../../../components/ui';
@@ -36,8 +37,7 @@ export function ManualMinutesPanel({
               placeholder="min"
               hasBackground
               value={minutes.typedText}
-              keyboardType="numbers-and-punctuation"
-              autoCorrect={false}
+              {...NUMERIC_INPUT_PROPS}
               onChangeText={minutes.setTypedText}
               style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
             />

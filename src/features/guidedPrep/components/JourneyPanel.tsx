@@ -1,13 +1,19 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 import { CaptionedTime, getTravelIcon } from '../../../components/common';
-import { AppIcon, AppText, Column, Panel, Row } from '../../../components/ui';
+import {
+  AppIcon,
+  AppText,
+  Column,
+  ConnectorLine,
+  Panel,
+  Row,
+} from '../../../components/ui';
 import { getLeaveAt } from '../../../core/events/schedule';
 import { formatDurationMin } from '../../../core/time/durationFormat';
 import { formatClockTime } from '../../../core/time/timeFormat';
 import type { PrepEvent } from '../../../core/types';
 import type { LocalClock } from '../../../hooks';
-import { SPACING, useColors } from '../../../theme';
+import { SPACING } from '../../../theme';
 
 export interface JourneyPanelProps {
   event: PrepEvent;
@@ -20,7 +26,6 @@ export function JourneyPanel({
   clock,
   projectedArrivalAt,
 }: JourneyPanelProps) {
-  const colors = useColors();
   return (
     <Panel style={styles.panel}>
       <Row gap="s" canWrap>
@@ -30,19 +35,7 @@ export function JourneyPanel({
         />
         <Column align="center" gap="xs" style={styles.commute}>
           <AppIcon icon={getTravelIcon(event.travelMode)} color="accent" />
-          <Column style={styles.line}>
-            <Svg width="100%" height={2} style={StyleSheet.absoluteFill}>
-              <Line
-                x1={0}
-                x2="100%"
-                y1={1}
-                y2={1}
-                stroke={colors.borderStrong}
-                strokeWidth={2}
-                strokeDasharray="5 4"
-              />
-            </Svg>
-          </Column>
+          <ConnectorLine isDashed style={styles.line} />
           <AppText variant="detail" color="textSecondary">
             {formatDurationMin(event.commuteMin)}
           </AppText>
@@ -66,5 +59,5 @@ export function JourneyPanel({
 const styles = StyleSheet.create({
   panel: { gap: SPACING.s },
   commute: { flexGrow: 1 },
-  line: { alignSelf: 'stretch', height: 2 },
+  line: { alignSelf: 'stretch' },
 });

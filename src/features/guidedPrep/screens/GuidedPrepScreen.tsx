@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../../components/ui';
 import { useActions, useConfirmation, useServices } from '../../../contexts';
 import { findRunningTask, type RunningTask } from '../../../core/events/tasks';
 import type { TaskOutcome } from '../../../core/guidedPrep/transitions';
@@ -26,6 +27,7 @@ export function GuidedPrepScreen({
   const event = useScreenEvent(eventId, isRunInProgress);
   const runningTask = event && findRunningTask(event);
   const level = useCountdownLevel(runningTask);
+  useAnnouncement(runningTask?.name ?? 'Time to leave');
   useKeepAwake(runningTask !== undefined);
 
   function handleFinishTask(task: RunningTask, outcome: TaskOutcome) {

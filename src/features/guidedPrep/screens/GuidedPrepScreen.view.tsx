@@ -85,7 +85,7 @@ export function GuidedPrepScreenView({
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          <View accessible role="heading" aria-live="polite">
+          <View accessible role="heading">
             <AppText
               variant="caption"
               weight="medium"

@@ -3,7 +3,13 @@ import {
   ScreenLayout,
   ScreenScrollView,
 } from '../../../components/common';
-import { AppButton, AppText, Column, IconButton } from '../../../components/ui';
+import {
+  AppButton,
+  AppText,
+  Column,
+  IconButton,
+  useAnnouncement,
+} from '../../../components/ui';
 import { faXmark } from '../../../components/ui/icons';
 import { FREE_EVENT_CAP } from '../../../core/pro/eventCap';
 import type { PaywallReason } from '../../../navigation/types';
@@ -37,6 +43,10 @@ export function PaywallScreenView({
 }: PaywallScreenViewProps) {
   const isLargeText = useIsLargeText();
   const isShortScreen = useIsShortScreen();
+  const message = isPro
+    ? "You're subscribed. Thank you!"
+    : MESSAGES_BY_REASON[reason];
+  useAnnouncement(message);
   const controls = isPro ? (
     <AppButton label="Continue" onPress={onClose} />
   ) : (
@@ -58,7 +68,7 @@ export function PaywallScreenView({
               Pro
             </AppText>
           </AppText>
-          <AppText aria-live="polite" color="textSecondary" align="center">
+          <AppText color="textSecondary" align="center">
             {isPro
               ? "You're subscribed. Thank you!"
               : MESSAGES_BY_REASON[reason]}

@@ -1,20 +1,15 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
+import { useWindowDimensions, View } from 'react-native';
 import {
   AppIcon,
   AppText,
   ClockTimeText,
   Column,
+  ConnectorLine,
   Row,
   type IconDefinition,
 } from '../../../../components/ui';
-import {
-  createStylesHook,
-  SPACING,
-  useColors,
-  useIsLargeText,
-} from '../../../../theme';
+import { createStylesHook, SPACING, useIsLargeText } from '../../../../theme';
 
 const MILESTONE_SIZE = 32;
 const DOT_SIZE = 10;
@@ -29,24 +24,15 @@ interface TimelineRowProps {
 }
 
 function MarkerColumn({ line, icon }: Pick<TimelineRowProps, 'line' | 'icon'>) {
-  const colors = useColors();
   const styles = useStyles();
   return (
     <View style={styles.markerColumn}>
       {line !== 'none' && (
-        <View style={styles.line}>
-          <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-            <Line
-              x1={1}
-              x2={1}
-              y1={0}
-              y2="100%"
-              stroke={colors.borderStrong}
-              strokeWidth={2}
-              strokeDasharray={line === 'dashed' ? '5 4' : undefined}
-            />
-          </Svg>
-        </View>
+        <ConnectorLine
+          isVertical
+          isDashed={line === 'dashed'}
+          style={styles.line}
+        />
       )}
       {icon ? (
         <Column align="center" justify="center" style={styles.milestone}>
@@ -115,7 +101,6 @@ const useStyles = createStylesHook(colors => ({
     position: 'absolute',
     top: MILESTONE_SIZE / 2,
     bottom: -MILESTONE_SIZE / 2,
-    width: 2,
   },
   milestone: {
     width: MILESTONE_SIZE,
