@@ -51,6 +51,12 @@ export const homeScenarios: Record<string, Scenario> = {
       notifier.permissionStatus = 'denied';
     },
   },
+  'home-notifications-not-set-up': {
+    events,
+    configureServices({ notifier }) {
+      notifier.permissionStatus = 'undetermined';
+    },
+  },
   'home-inexact-alarms': {
     events,
     configureServices({ notifier }) {

@@ -69,9 +69,7 @@ export function PaywallScreenView({
             </AppText>
           </AppText>
           <AppText color="textSecondary" align="center">
-            {isPro
-              ? "You're subscribed. Thank you!"
-              : MESSAGES_BY_REASON[reason]}
+            {message}
           </AppText>
         </Column>
         <BenefitList isUnlocked={isPro} />

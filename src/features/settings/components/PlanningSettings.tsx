@@ -50,7 +50,7 @@ function CalendarSyncRow() {
           <Row gap="m">
             {!isPro && <ProBadge />}
             <Switch
-              aria-label="Calendar sync"
+              accessibilityLabel="Calendar sync"
               value={isSynced}
               trackColor={{
                 false: colors.borderStrong,

@@ -1,14 +1,35 @@
+import { useState } from 'react';
 import { NoticeCard } from '../../../../components/common';
 import { TextButton } from '../../../../components/ui';
 import { faBellSlash, faClock } from '../../../../components/ui/icons';
-import { useServices, useStoreValue } from '../../../../contexts';
+import { useActions, useServices, useStoreValue } from '../../../../contexts';
 import { useSystemPageOpener } from '../../../../hooks';
 
 export function NotificationAccessNotice() {
+  const { requestNotificationPermission } = useActions();
   const { notifier } = useServices();
   const openSystemPage = useSystemPageOpener();
   const access = useStoreValue(state => state.notificationAccess);
+  const hasOpenEvents = useStoreValue(state => state.openEvents.length > 0);
+  // Save asks for permission, so this occurs only for events that were stored
+  // before this launch, as after a restore from a backup.
+  const [hadEventsAtLaunch] = useState(hasOpenEvents);
 
+  if (access?.permissionStatus === 'undetermined' && hadEventsAtLaunch) {
+    return (
+      <NoticeCard
+        icon={faBellSlash}
+        tone="amber"
+        title="Reminders aren't set up"
+        message="Doorby needs your permission to remind you on this phone."
+      >
+        <TextButton
+          label="Turn on reminders"
+          onPress={requestNotificationPermission}
+        />
+      </NoticeCard>
+    );
+  }
   if (access?.permissionStatus === 'denied') {
     return (
       <NoticeCard
