@@ -34,11 +34,13 @@ export function reconcileEventStatuses(
   { now, timeZone, autoStartAfter }: ReconcileOptions,
 ): PrepEvent[] {
   const duplicates = findDuplicateOccurrences(openEvents);
-  const changedEvents = openEvents.flatMap(event =>
-    duplicates.includes(event)
-      ? [setEventStatus(event, 'cancelled', now)]
-      : reconcileEvent(event, now, timeZone),
-  );
+  // Cancellations come first, because a next occurrence reuses a duplicate's id.
+  const changedEvents = [
+    ...duplicates.map(event => setEventStatus(event, 'cancelled', now)),
+    ...openEvents
+      .filter(event => !duplicates.includes(event))
+      .flatMap(event => reconcileEvent(event, now, timeZone)),
+  ];
 
   const collection = mergeEvents({ openEvents, pastEvents: [] }, changedEvents);
   const dueEvent = collection.openEvents.find(
