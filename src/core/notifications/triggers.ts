@@ -4,7 +4,7 @@ import {
   getReminderAt,
   getSlotDurationMin,
 } from '../events/schedule';
-import { isEventOpen } from '../events/status';
+import { getExpiresAt, isEventOpen } from '../events/status';
 import { getPendingTasks, getRunningTask } from '../events/tasks';
 import { MINUTE_MS } from '../time/units';
 import type { LocalDate, PrepEvent, TimeZone } from '../types';
@@ -44,11 +44,13 @@ function getActiveFireTimes(event: PrepEvent): FireTimes {
     (totalMin, task) => totalMin + getSlotDurationMin(task),
     0,
   );
-  return [
+  const fireTimes: FireTimes = [
     { kind: 'leave', fireAt: leaveAt },
     { kind: 'taskDeadline', fireAt: leaveAt - pendingMin * MINUTE_MS },
     { kind: 'taskEnd', fireAt: getRunningTask(event).slotEndAt },
   ];
+  // An unattended event can be missed before its running task ends.
+  return fireTimes.filter(({ fireAt }) => fireAt <= getExpiresAt(event));
 }
 
 function getFireTimes(event: PrepEvent): FireTimes {
