@@ -114,7 +114,13 @@ function copyRunProgress(
     ...task,
     order,
   }));
-  const activeEvent = setEventStatus({ ...event, tasks }, 'active', now);
+  // A task that finished during the edit keeps its stored duration.
+  const startAt = computeStartAt({ ...event, tasks });
+  const activeEvent = setEventStatus(
+    { ...event, tasks, startAt },
+    'active',
+    now,
+  );
   return findRunningTask(activeEvent)
     ? activeEvent
     : startEvent(activeEvent, now);

@@ -7,7 +7,7 @@ import {
   validateTasks,
   type TaskListErrors,
 } from '../input/validation';
-import type { PrepEvent, TimeZone } from '../types';
+import type { EventTask, PrepEvent, TimeZone } from '../types';
 import { resolveDraftArrival, type EventDraft } from './eventDraft';
 
 export interface EventDraftErrors {
@@ -18,21 +18,26 @@ export interface EventDraftErrors {
   buffer?: string;
 }
 
+function getReadOnlyTasks(event: PrepEvent | undefined): EventTask[] {
+  return event?.status === 'active' ? event.tasks.filter(isTaskFinished) : [];
+}
+
 /** Returns the ids of the tasks that an edit of event cannot change. */
 export function getReadOnlyTaskIds(event: PrepEvent | undefined): string[] {
-  return event?.status === 'active'
-    ? event.tasks.filter(isTaskFinished).map(task => task.id)
-    : [];
+  return getReadOnlyTasks(event).map(task => task.id);
 }
 
 function validateDraftTasks(
   draft: EventDraft,
   storedEvent: PrepEvent | undefined,
 ): TaskListErrors | undefined {
-  const tasks = omitTrailingBlankTask(draft.tasks);
-  const readOnlyTaskIds = getReadOnlyTaskIds(storedEvent);
-  const hasTaskToRun = tasks.some(task => !readOnlyTaskIds.includes(task.id));
-  return validateTasks(hasTaskToRun ? tasks : []);
+  const readOnlyTasks = getReadOnlyTasks(storedEvent);
+  const editableTasks = omitTrailingBlankTask(draft.tasks).filter(
+    task => !readOnlyTasks.some(({ id }) => id === task.id),
+  );
+  return validateTasks(
+    editableTasks.length > 0 ? [...readOnlyTasks, ...editableTasks] : [],
+  );
 }
 
 /** A missing commute is not an error here: Save asks for it after the cap check. */
