@@ -23,7 +23,9 @@ function findMovedStartAt(
   startTimes: number[],
   previousStartAt: number,
 ): number | undefined {
-  const sortedTimes = [...startTimes].sort((first, second) => first - second);
+  const sortedTimes = [...new Set(startTimes)].sort(
+    (first, second) => first - second,
+  );
   const intervalsMs = sortedTimes
     .slice(1)
     .map((startAt, index) => startAt - sortedTimes[index]);
