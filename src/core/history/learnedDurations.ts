@@ -26,7 +26,8 @@ function getUsableDurationMs(task: EventTask): number | null {
     return null;
   }
   const wasShortened = task.slotDurationMin !== null;
-  const overrunMs = (task.completedAt ?? 0) - (task.slotEndAt ?? 0);
+  // Not measured from slotEndAt, which an extension moves past any overrun.
+  const overrunMs = durationMs - task.durationMin * MINUTE_MS;
   return wasShortened || overrunMs > MAX_OVERRUN_MS ? null : durationMs;
 }
 

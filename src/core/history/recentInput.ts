@@ -6,13 +6,18 @@ const MAX_RECENT_DESTINATION_COUNT = 5;
 
 export type RecentDestination = CommuteSelection & { destinationLabel: string };
 
-/** Returns all events, the most recently created first. */
+/** After an event has started or ended, updatedAt no longer marks a save. */
+function getRecencyTimestamp(event: PrepEvent): number {
+  return event.status === 'planned' ? event.updatedAt : event.createdAt;
+}
+
+/** Returns all events, the most recently planned first. */
 export function sortEventsByRecency({
   openEvents,
   pastEvents,
 }: EventCollection): PrepEvent[] {
   return [...openEvents, ...pastEvents].sort(
-    (first, second) => second.createdAt - first.createdAt,
+    (first, second) => getRecencyTimestamp(second) - getRecencyTimestamp(first),
   );
 }
 
@@ -36,9 +41,10 @@ export function listRecentDestinations(
 ): RecentDestination[] {
   const destinationsByLabel = new Map<string, RecentDestination>();
   for (const { commuteMin, destinationLabel, travelMode } of recentEvents) {
-    if (destinationLabel && !destinationsByLabel.has(destinationLabel)) {
+    const labelKey = getNameKey(destinationLabel ?? '');
+    if (destinationLabel && !destinationsByLabel.has(labelKey)) {
       const destination = { commuteMin, destinationLabel, travelMode };
-      destinationsByLabel.set(destinationLabel, destination);
+      destinationsByLabel.set(labelKey, destination);
     }
   }
   return [...destinationsByLabel.values()].slice(
