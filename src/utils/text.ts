@@ -11,12 +11,15 @@ export function truncateCodePoints(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join('');
 }
 
-/** Trims text, collapses whitespace and composes accents (NFC). */
+/**
+ * Trims text, collapses whitespace and composes accents (NFC). An inner zero-width
+ * space is kept, because it separates words in Khmer and Thai.
+ */
 export function normalizeName(text: string): string {
   return text
     .normalize('NFC')
-    .replace(/[\s\u200b]+/g, ' ')
-    .trim();
+    .replace(/\s+/g, ' ')
+    .replace(/^[ \u200b]+|[ \u200b]+$/g, '');
 }
 
 // String.normalize is a slow platform call on Hermes, and the history repeats names.
@@ -26,7 +29,9 @@ const nameKeyCache = new Map<string, string>();
 export function getNameKey(name: string): string {
   let nameKey = nameKeyCache.get(name);
   if (nameKey === undefined) {
-    nameKey = normalizeName(name).toLowerCase().replaceAll(' ', '');
+    nameKey = normalizeName(name)
+      .toLowerCase()
+      .replace(/[ \u200b]/g, '');
     nameKeyCache.set(name, nameKey);
   }
   return nameKey;

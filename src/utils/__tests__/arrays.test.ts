@@ -1,0 +1,14 @@
+import { moveItem } from '../arrays';
+
+describe('moveItem', () => {
+  it.each([
+    [0, 2, ['b', 'c', 'a']],
+    [2, 0, ['c', 'a', 'b']],
+    [1, 1, ['a', 'b', 'c']],
+  ])(
+    'moves the item at index %d to index %d',
+    (fromIndex, toIndex, expected) => {
+      expect(moveItem(['a', 'b', 'c'], fromIndex, toIndex)).toEqual(expected);
+    },
+  );
+});
