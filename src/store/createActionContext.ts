@@ -1,6 +1,10 @@
 import { floorToStep, SECOND_MS } from '../core/time/units';
 import type { Services } from '../services/Services';
 import {
+  createSerialQueue,
+  type SerialQueue,
+} from '../utils/createSerialQueue';
+import {
   createStateContainer,
   type StateContainer,
 } from './createStateContainer';
@@ -15,33 +19,47 @@ import { createInitialState } from './state';
 export interface ActionContext extends StateContainer {
   services: Services;
   recordWriter: RecordWriter;
+  /**
+   * Serialises the saves and "Delete all data". A save changes the state only after
+   * its write, so a concurrent cap check or deletion would not see it.
+   */
+  runExclusively: SerialQueue;
   /** Whole seconds, so that every countdown changes on the same clock tick. */
   getCurrentTime(): number;
   /** Runs a request that can cover the app with a system dialog. */
   runSystemDialog<Result>(request: () => Promise<Result>): Promise<Result>;
-  isSystemDialogOpen(): boolean;
+  /**
+   * True if a runSystemDialog request is pending. A dialog covers the app once, so
+   * each request is reported once, even if it never settles.
+   */
+  consumeDialogRequests(): boolean;
 }
 
 export function createActionContext(services: Services): ActionContext {
   const container = createStateContainer(
     createInitialState(readTimeLocale(services)),
   );
-  let openDialogCount = 0;
+  const dialogRequests = new Set<() => Promise<unknown>>();
 
   return {
     ...container,
     services,
     recordWriter: createRecordWriter(services.storage, container),
+    runExclusively: createSerialQueue(),
     getCurrentTime: () =>
       floorToStep(services.clock.getCurrentTime(), SECOND_MS),
     async runSystemDialog(request) {
-      openDialogCount += 1;
+      dialogRequests.add(request);
       try {
         return await request();
       } finally {
-        openDialogCount -= 1;
+        dialogRequests.delete(request);
       }
     },
-    isSystemDialogOpen: () => openDialogCount > 0,
+    consumeDialogRequests() {
+      const hasRequests = dialogRequests.size > 0;
+      dialogRequests.clear();
+      return hasRequests;
+    },
   };
 }

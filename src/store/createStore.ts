@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../utils/createEmitter';
 import { createActions, type StoreActions } from './actions/createActions';
 import { applyNotificationResponse } from './applyNotificationResponse';
 import { createActionContext } from './createActionContext';
-import { reconcileState } from './reconcileState';
+import { reconcileElapsedTime } from './reconcileState';
 import type { StoreState } from './state';
 import { createNotificationSubscriber } from './subscribers/createNotificationSubscriber';
 import { createWidgetSubscriber } from './subscribers/createWidgetSubscriber';
@@ -26,7 +26,8 @@ export interface Store {
 export function createStore(services: Services): Store {
   const context = createActionContext(services);
   const actions = createActions(context);
-  const updateNotifications = createNotificationSubscriber(context);
+  const { updateNotifications, invalidatePendingIds } =
+    createNotificationSubscriber(context);
   const updateWidget = createWidgetSubscriber(context);
 
   async function synchronizeDevice(): Promise<void> {
@@ -34,7 +35,8 @@ export function createStore(services: Services): Store {
       actions.loadData(),
       actions.refreshNotificationAccess(),
     ]);
-    reconcileState(context);
+    reconcileElapsedTime(context);
+    invalidatePendingIds();
     await Promise.all([updateNotifications(), updateWidget()]);
     await context.recordWriter.flushQueue();
   }
@@ -43,18 +45,24 @@ export function createStore(services: Services): Store {
     response: NotificationResponse,
   ): Promise<void> {
     await actions.loadData();
-    reconcileState(context);
+    reconcileElapsedTime(context);
     applyNotificationResponse(response, context.getState(), actions);
     await synchronizeDevice();
+  }
+
+  // Timers stop in the background, so leaving the app is the last chance for a retry.
+  function handleForegroundChange(isInForeground: boolean): void {
+    actions.handleForegroundChange(isInForeground);
+    invalidatePendingIds();
+    updateNotifications();
+    updateWidget();
   }
 
   const unsubscribers = [
     context.subscribe(updateNotifications),
     context.subscribe(updateWidget),
     services.clock.subscribeToTicks(actions.handleClockTick),
-    services.device.subscribeToForegroundChanges(
-      actions.handleForegroundChange,
-    ),
+    services.device.subscribeToForegroundChanges(handleForegroundChange),
     services.billing.subscribeToTransactions(actions.refreshEntitlement),
     services.notifier.subscribeToResponses(handleNotificationResponse),
   ];

@@ -45,3 +45,9 @@ export function reconcileState(
     });
   }
 }
+
+/** In the foreground, also starts an event whose startAt passed since reconciledAt. */
+export function reconcileElapsedTime(context: ActionContext): void {
+  const isInForeground = context.services.device.isInForeground();
+  reconcileState(context, isInForeground ? 'startTime' : undefined);
+}

@@ -5,6 +5,7 @@ import {
   type MovedItemChange,
 } from '../../core/calendar/changes';
 import { DAY_MS } from '../../core/time/units';
+import type { PrepEvent } from '../../core/types';
 import { rejectOnTimeout } from '../../utils/rejectOnTimeout';
 import { commitEvents, commitSettings } from '../commits';
 import type { ActionContext } from '../createActionContext';
@@ -101,16 +102,27 @@ export function createCalendarActions(context: ActionContext) {
     setState({ calendar: CALENDAR_OFF_STATE });
   }
 
+  /** Ignores a stale change, whose copy of the event would overwrite a newer one. */
+  function commitCalendarChange(
+    change: CalendarChange,
+    changedEvent: PrepEvent,
+  ): void {
+    if (getState().openEvents.includes(change.event)) {
+      commitEvents(context, [changedEvent]);
+    }
+  }
+
   return {
     refreshCalendar,
     selectCalendar,
     enableCalendarSync,
     disableCalendarSync,
     acceptCalendarMove: (change: MovedItemChange) =>
-      commitEvents(context, [applyCalendarMove(change, getCurrentTime())]),
+      commitCalendarChange(change, applyCalendarMove(change, getCurrentTime())),
     dismissCalendarChange: (change: CalendarChange) =>
-      commitEvents(context, [
+      commitCalendarChange(
+        change,
         acknowledgeCalendarChange(change, getCurrentTime()),
-      ]),
+      ),
   };
 }

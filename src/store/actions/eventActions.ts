@@ -1,18 +1,15 @@
-import {
-  applyEventDraft,
-  type CompleteEventDraft,
-} from '../../core/drafts/applyEventDraft';
+import { applyEventDraft } from '../../core/drafts/applyEventDraft';
 import type { EventDraft } from '../../core/drafts/eventDraft';
 import { validateEventDraft } from '../../core/drafts/validateEventDraft';
 import { findEvent, mergeEvents } from '../../core/events/eventCollection';
 import {
-  findDuplicateOccurrences,
+  findOpenOccurrence,
   skipOccurrence,
 } from '../../core/events/recurrence';
 import { setEventStatus } from '../../core/events/status';
 import { hasErrors } from '../../core/input/validation';
 import { exceedsEventCap } from '../../core/pro/eventCap';
-import { createSerialQueue } from '../../utils/createSerialQueue';
+import type { PrepEvent } from '../../core/types';
 import { commitEvents } from '../commits';
 import type { ActionContext } from '../createActionContext';
 import { getEventKey } from '../persistence/records';
@@ -25,8 +22,6 @@ export function createEventActions(
   onEventSaved: () => void,
 ) {
   const { getState, setState, getCurrentTime, recordWriter } = context;
-  // Two concurrent saves could otherwise both pass the cap check.
-  const runSerially = createSerialQueue();
 
   function deleteEvent(eventId: string): void {
     const event = findEvent(getState(), eventId);
@@ -37,54 +32,58 @@ export function createEventActions(
     }
   }
 
-  /** Updates the state only after the write has succeeded. */
-  async function writeDraft(draft: CompleteEventDraft): Promise<void> {
-    const { timeZone } = getState().timeLocale;
-    const storedEvent = findEvent(getState(), draft.id);
-    const event = applyEventDraft(
-      draft,
-      storedEvent,
-      getCurrentTime(),
-      timeZone,
-    );
-    await recordWriter.writeRecord(getEventKey(event.id), event);
-
-    const latestEvent = findEvent(getState(), draft.id);
-    if (latestEvent === storedEvent) {
-      setState({ ...mergeEvents(getState(), [event]), undoSnapshot: null });
-    } else {
-      // The clock or a notification action changed the event during the write.
-      commitEvents(context, [
-        applyEventDraft(draft, latestEvent, getCurrentTime(), timeZone),
-      ]);
-    }
-    for (const duplicate of findDuplicateOccurrences(getState().openEvents)) {
-      deleteEvent(duplicate.id);
+  function mergeSavedEvent(
+    savedEvent: PrepEvent,
+    storedEvent: PrepEvent | undefined,
+  ): void {
+    const state = getState();
+    const openOccurrence =
+      storedEvent && findOpenOccurrence(state.openEvents, storedEvent);
+    setState({ ...mergeEvents(state, [savedEvent]), undoSnapshot: null });
+    // An occurrence that ended during the edit replaces the one that followed it.
+    if (openOccurrence && openOccurrence.id !== savedEvent.id) {
+      deleteEvent(openOccurrence.id);
     }
   }
 
+  /** Updates the state only after the write has succeeded. */
   async function saveDraft(draft: EventDraft): Promise<SaveEventResult> {
     const state = getState();
+    const now = getCurrentTime();
     const { timeZone } = state.timeLocale;
+    const { commuteMin } = draft;
     const storedEvent = findEvent(state, draft.id);
-    if (
-      hasErrors(
-        validateEventDraft(draft, storedEvent, getCurrentTime(), timeZone),
-      )
-    ) {
+    if (hasErrors(validateEventDraft(draft, storedEvent, now, timeZone))) {
       return 'invalid';
     }
     if (!state.isPro && exceedsEventCap(state, draft)) {
       return 'capExceeded';
     }
-    if (draft.commuteMin === null) {
+    if (commuteMin === null) {
       return 'commuteRequired';
     }
+
+    const event = applyEventDraft(
+      { ...draft, commuteMin },
+      storedEvent,
+      now,
+      timeZone,
+    );
+    // An Undo during the write would reopen an event after the cap check.
+    setState({ undoSnapshot: null });
     try {
-      await writeDraft({ ...draft, commuteMin: draft.commuteMin });
+      await recordWriter.writeRecord(getEventKey(event.id), event);
     } catch {
       return 'writeFailed';
     }
+
+    const latestEvent = findEvent(getState(), draft.id);
+    if (latestEvent !== storedEvent) {
+      // The event changed during the write, and that change overwrites the record.
+      // A deletion is final; after any other change the draft is saved again.
+      return latestEvent ? saveDraft(draft) : 'saved';
+    }
+    mergeSavedEvent(event, storedEvent);
     onEventSaved();
     return 'saved';
   }
@@ -100,7 +99,8 @@ export function createEventActions(
   }
 
   return {
-    saveEvent: (draft: EventDraft) => runSerially(() => saveDraft(draft)),
+    saveEvent: (draft: EventDraft) =>
+      context.runExclusively(() => saveDraft(draft)),
     deleteEvent,
     skipNextOccurrence,
   };

@@ -3,7 +3,7 @@ import { rejectOnTimeout } from '../../utils/rejectOnTimeout';
 import type { ActionContext } from '../createActionContext';
 import { loadPersistedState } from '../persistence/loadPersistedState';
 import { getEventKey } from '../persistence/records';
-import { reconcileState } from '../reconcileState';
+import { reconcileElapsedTime, reconcileState } from '../reconcileState';
 
 const LOAD_TIMEOUT_MS = 15_000;
 
@@ -50,11 +50,14 @@ export function createLifecycleActions(
 
   function handleForegroundChange(isInForeground: boolean): void {
     if (!isInForeground) {
-      wasCoveredByDialog = context.isSystemDialogOpen();
+      wasCoveredByDialog = context.consumeDialogRequests();
       recordWriter.flushQueue();
     } else if (getState().loadStatus === 'ready') {
       reconcileState(context, wasCoveredByDialog ? undefined : 'open');
       onForeground();
+    } else {
+      // Retries a load that failed in the background, where no Retry button exists.
+      loadData();
     }
   }
 
@@ -68,10 +71,7 @@ export function createLifecycleActions(
       floorToStep(getCurrentTime(), MINUTE_MS) !==
       floorToStep(reconciledAt, MINUTE_MS)
     ) {
-      reconcileState(
-        context,
-        services.device.isInForeground() ? 'startTime' : undefined,
-      );
+      reconcileElapsedTime(context);
     }
   }
 

@@ -3,6 +3,7 @@ import { createSerialQueue } from '../../utils/createSerialQueue';
 import { ignoreError } from '../../utils/ignoreError';
 import type { ActionContext } from '../createActionContext';
 
+export const TEST_REMINDER_ID = 'test';
 export const TEST_REMINDER_DELAY_SECONDS = 5;
 
 export type TestReminderResult = 'scheduled' | 'denied' | 'failed';
@@ -45,7 +46,7 @@ export function createNotificationActions(context: ActionContext) {
     await requestNotificationPermission();
     try {
       const notificationId = await notifier.schedule(
-        'test',
+        TEST_REMINDER_ID,
         getCurrentTime() + TEST_REMINDER_DELAY_SECONDS * SECOND_MS,
         'Test reminder',
         "This is how Doorby tells you it's time to start.",

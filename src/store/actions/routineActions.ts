@@ -16,6 +16,10 @@ export type SaveRoutineResult = 'saved' | 'invalid' | 'writeFailed';
 export function createRoutineActions(context: ActionContext) {
   const { getState, setState, getCurrentTime, recordWriter } = context;
 
+  function findRoutine(routineId: string): Routine | undefined {
+    return getState().routines.find(({ id }) => id === routineId);
+  }
+
   function upsertRoutine(savedRoutine: Routine): void {
     const routinesById = new Map(
       getState().routines.map(routine => [routine.id, routine]),
@@ -24,11 +28,12 @@ export function createRoutineActions(context: ActionContext) {
     setState({ routines: [...routinesById.values()] });
   }
 
-  async function saveRoutine(draft: RoutineDraft): Promise<SaveRoutineResult> {
+  /** Updates the state only after the write has succeeded. */
+  async function saveDraft(draft: RoutineDraft): Promise<SaveRoutineResult> {
     if (hasErrors(validateRoutineDraft(draft))) {
       return 'invalid';
     }
-    const storedRoutine = getState().routines.find(({ id }) => id === draft.id);
+    const storedRoutine = findRoutine(draft.id);
     const routine = createRoutine(
       draft,
       storedRoutine?.createdAt ?? getCurrentTime(),
@@ -37,6 +42,13 @@ export function createRoutineActions(context: ActionContext) {
       await recordWriter.writeRecord(getRoutineKey(routine.id), routine);
     } catch {
       return 'writeFailed';
+    }
+
+    const latestRoutine = findRoutine(draft.id);
+    if (latestRoutine !== storedRoutine) {
+      // The routine changed during the write, and that change overwrites the record.
+      // A deletion is final; after any other change the draft is saved again.
+      return latestRoutine ? saveDraft(draft) : 'saved';
     }
     upsertRoutine(routine);
     return 'saved';
@@ -75,5 +87,10 @@ export function createRoutineActions(context: ActionContext) {
     }
   }
 
-  return { saveRoutine, deleteRoutine, acceptLearnedDuration };
+  return {
+    saveRoutine: (draft: RoutineDraft) =>
+      context.runExclusively(() => saveDraft(draft)),
+    deleteRoutine,
+    acceptLearnedDuration,
+  };
 }

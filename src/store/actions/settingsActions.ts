@@ -1,6 +1,7 @@
 import { ignoreError } from '../../utils/ignoreError';
 import { commitSettings } from '../commits';
 import type { ActionContext } from '../createActionContext';
+import { isUserDataKey } from '../persistence/records';
 import { CALENDAR_OFF_STATE, EMPTY_PERSISTED_STATE } from '../state';
 
 export function createSettingsActions(context: ActionContext) {
@@ -20,10 +21,12 @@ export function createSettingsActions(context: ActionContext) {
    * removal is retried like any other queued write.
    */
   async function deleteAllData(): Promise<'deleted' | 'queued'> {
+    const { entitlement, unreadableKeys } = getState();
     recordWriter.enqueueUserDataRemoval();
     setState({
       ...EMPTY_PERSISTED_STATE,
-      entitlement: getState().entitlement,
+      entitlement,
+      unreadableKeys: unreadableKeys.filter(key => !isUserDataKey(key)),
       calendar: CALENDAR_OFF_STATE,
       undoSnapshot: null,
     });
@@ -33,5 +36,9 @@ export function createSettingsActions(context: ActionContext) {
     return getState().hasWriteFailure ? 'queued' : 'deleted';
   }
 
-  return { setDefaultBuffer, acknowledgeUnreadableRecords, deleteAllData };
+  return {
+    setDefaultBuffer,
+    acknowledgeUnreadableRecords,
+    deleteAllData: () => context.runExclusively(deleteAllData),
+  };
 }

@@ -4,11 +4,16 @@ import {
   mergeEvents,
 } from '../../core/events/eventCollection';
 import { FREE_ENTITLEMENT } from '../../core/pro/entitlement';
-import type { PrepEvent, Routine } from '../../core/types';
+import type { PrepEvent } from '../../core/types';
 import { BUILT_IN_ROUTINES } from '../../data/builtInRoutines';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { DEFAULT_SETTINGS, type PersistedState } from '../state';
-import { getRecordType, parseRecord, type RecordType } from './records';
+import {
+  getRecordType,
+  getRoutineKey,
+  parseRecord,
+  type RecordType,
+} from './records';
 import {
   entitlementSchema,
   eventSchema,
@@ -25,13 +30,14 @@ export interface LoadResult {
 /** Deleting a routine removes only its own record, so references are cleared here. */
 function clearDeletedRoutineIds(
   events: PrepEvent[],
-  routines: Routine[],
+  storedKeys: string[],
 ): PrepEvent[] {
-  const routineIds = new Set(
-    [...routines, ...BUILT_IN_ROUTINES].map(routine => routine.id),
-  );
+  const existingKeys = new Set([
+    ...storedKeys,
+    ...BUILT_IN_ROUTINES.map(routine => getRoutineKey(routine.id)),
+  ]);
   return events.map(event =>
-    event.routineId === null || routineIds.has(event.routineId)
+    event.routineId === null || existingKeys.has(getRoutineKey(event.routineId))
       ? event
       : { ...event, routineId: null },
   );
@@ -68,7 +74,7 @@ export async function loadPersistedState(
   );
   const events = clearDeletedRoutineIds(
     parseRecords('event', eventSchema),
-    routines,
+    keys,
   );
   const { openEvents, pastEvents } = mergeEvents(
     EMPTY_EVENT_COLLECTION,

@@ -21,6 +21,12 @@ export function getRecordType(key: string): RecordType | undefined {
   return RECORD_TYPES.find(recordType => key.startsWith(recordType));
 }
 
+/** True for the keys that "Delete all data" removes. */
+export function isUserDataKey(key: string): boolean {
+  const recordType = getRecordType(key);
+  return recordType !== undefined && recordType !== 'entitlement';
+}
+
 /** Appends "~" to key until it names no unreadable record. */
 export function getWritableKey(key: string, unreadableKeys: string[]): string {
   return unreadableKeys.includes(key)

@@ -6,6 +6,7 @@ import {
 } from '../../core/notifications/buildNotificationPlan';
 import type { CountdownNotification } from '../../core/types';
 import { ignoreError } from '../../utils/ignoreError';
+import { TEST_REMINDER_ID } from '../actions/notificationActions';
 import type { ActionContext } from '../createActionContext';
 import { createSubscriber, type Subscriber } from './createSubscriber';
 
@@ -15,24 +16,33 @@ interface ScheduledEntry {
   signature: string | null;
 }
 
+interface NotificationSubscriber {
+  updateNotifications: Subscriber;
+  /** Makes the next update read which notifications the system still holds. */
+  invalidatePendingIds(): void;
+}
+
 /** A notification of unknown content, which is either rescheduled or cancelled. */
 const UNKNOWN_ENTRY: ScheduledEntry = { fireAt: Infinity, signature: null };
 
 /** Keeps the notifier equal to the notification plan by applying the difference. */
 export function createNotificationSubscriber(
   context: ActionContext,
-): Subscriber {
+): NotificationSubscriber {
   const { notifier } = context.services;
-  const entriesById = new Map<string, ScheduledEntry>();
+  let entriesById = new Map<string, ScheduledEntry>();
   let hasReadPendingIds = false;
   let countdownSignature: string | null = null;
 
-  // Android's force stop removes alarms but keeps their ids, so each launch
-  // schedules everything again.
   async function readPendingIds(): Promise<void> {
-    for (const id of await notifier.getPendingIds()) {
-      entriesById.set(id, entriesById.get(id) ?? UNKNOWN_ENTRY);
-    }
+    const pendingIds = await notifier.getPendingIds();
+    // Android's force stop removes alarms but keeps their ids, so an id that this
+    // process did not schedule is scheduled again.
+    entriesById = new Map(
+      pendingIds
+        .filter(id => id !== TEST_REMINDER_ID)
+        .map(id => [id, entriesById.get(id) ?? UNKNOWN_ENTRY]),
+    );
     hasReadPendingIds = true;
   }
 
@@ -62,6 +72,35 @@ export function createNotificationSubscriber(
     }
   }
 
+  /**
+   * Cancels one obsolete notification for each added one. The pending count then
+   * stays within the system's limit, and a process that is killed while the ids of a
+   * series change does not leave that series without reminders.
+   */
+  async function applyPlan(
+    plan: PlannedNotification[],
+    hasExactAlarms: boolean,
+  ): Promise<void> {
+    const plannedIds = new Set(plan.map(({ id }) => id));
+    const obsoleteEntries = [...entriesById].filter(
+      ([id]) => !plannedIds.has(id),
+    );
+    for (const notification of plan) {
+      const replacedEntry = entriesById.has(notification.id)
+        ? undefined
+        : obsoleteEntries.shift();
+      if (replacedEntry) {
+        await cancelNotification(...replacedEntry).catch(ignoreError);
+      }
+      await scheduleNotification(notification, hasExactAlarms).catch(
+        ignoreError,
+      );
+    }
+    for (const [id, entry] of obsoleteEntries) {
+      await cancelNotification(id, entry).catch(ignoreError);
+    }
+  }
+
   async function applyCountdown(
     countdown: CountdownNotification | null,
   ): Promise<void> {
@@ -72,7 +111,7 @@ export function createNotificationSubscriber(
     }
   }
 
-  return createSubscriber(context, async () => {
+  async function applyState(): Promise<void> {
     if (!hasReadPendingIds) {
       await readPendingIds().catch(ignoreError);
     }
@@ -90,18 +129,13 @@ export function createNotificationSubscriber(
     await applyCountdown(
       activeEvent ? buildCountdownNotification(activeEvent, timeLocale) : null,
     ).catch(ignoreError);
-    // Cancelling first keeps the pending count within the system's limit.
-    const plannedIds = new Set(plan.map(({ id }) => id));
-    for (const [id, entry] of [...entriesById]) {
-      if (!plannedIds.has(id)) {
-        await cancelNotification(id, entry).catch(ignoreError);
-      }
-    }
-    for (const notification of plan) {
-      await scheduleNotification(
-        notification,
-        notificationAccess.hasExactAlarms,
-      ).catch(ignoreError);
-    }
-  });
+    await applyPlan(plan, notificationAccess.hasExactAlarms);
+  }
+
+  return {
+    updateNotifications: createSubscriber(context, applyState),
+    invalidatePendingIds() {
+      hasReadPendingIds = false;
+    },
+  };
 }
