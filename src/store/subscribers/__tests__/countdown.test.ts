@@ -1,0 +1,44 @@
+import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
+import { parseTime } from '../../../../dev/fixtures/time';
+import {
+  flushPromises,
+  launchStore,
+} from '../../../../dev/testing/launchStore';
+
+describe('the Android countdown', () => {
+  function launchDuringRun() {
+    return launchStore({
+      now: parseTime('08:05'),
+      events: [runEvent(buildEvent())],
+    });
+  }
+
+  it('counts down to the end of the running task', async () => {
+    const { services } = await launchDuringRun();
+
+    expect(services.notifier.countdown).toMatchObject({
+      title: 'Shower',
+      actionTarget: { slotEndAt: parseTime('08:15') },
+    });
+  });
+
+  it('follows +2 min', async () => {
+    const { store, services } = await launchDuringRun();
+
+    store.actions.extendTask({ id: 'task-0', eventId: 'work' });
+    await flushPromises();
+
+    expect(services.notifier.countdown.actionTarget.slotEndAt).toBe(
+      parseTime('08:17'),
+    );
+  });
+
+  it('is removed by Stop', async () => {
+    const { store, services } = await launchDuringRun();
+
+    store.actions.stopRun('work');
+    await flushPromises();
+
+    expect(services.notifier.countdown).toBeNull();
+  });
+});
