@@ -12,7 +12,11 @@ import {
   setClockTime,
   typeText,
 } from '../dev/testing/userActions';
-import { getHeading, getTextContent, queryButton } from './screenQueries';
+import {
+  getHeading,
+  getTextContent,
+  queryButton,
+} from '../dev/testing/screenQueries';
 
 function renderRun(timeText, seed) {
   return renderApp({

@@ -13,7 +13,7 @@ import {
   getCountdownText,
   getHeading,
   queryHeading,
-} from './screenQueries';
+} from '../dev/testing/screenQueries';
 
 describe('loading', () => {
   function renderWithReadMode(mode) {

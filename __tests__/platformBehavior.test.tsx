@@ -17,7 +17,7 @@ import {
   listHostAncestors,
   queryButton,
   queryHeading,
-} from './screenQueries';
+} from '../dev/testing/screenQueries';
 
 function renderRun(timeText, actualDurationsMin = []) {
   return renderApp({
@@ -183,7 +183,7 @@ describe('a double tap', () => {
     expect(getHeading('Time to leave')).toBeOnTheScreen();
   });
 
-  it.failing('on "New event" opens an unedited draft', async () => {
+  it('on "New event" opens an unedited draft', async () => {
     await renderApp();
     await doubleTapButton('New event');
 

@@ -14,6 +14,7 @@ function toCalendarItem(calendarEvent: CalendarEventReadable): CalendarItem {
     location: calendarEvent.location?.trim() || null,
     startAt: Date.parse(calendarEvent.startDate),
     isAllDay: calendarEvent.allDay ?? false,
+    isRecurring: Boolean(calendarEvent.recurrence),
   };
 }
 

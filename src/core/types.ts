@@ -158,6 +158,7 @@ export interface CalendarItem {
   location: string | null;
   startAt: number;
   isAllDay: boolean;
+  isRecurring: boolean;
 }
 
 export interface WidgetEntry {

@@ -1,5 +1,6 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
+import { OverlayContext } from '../components/modals';
 import { useStore, useStoreValue } from '../contexts';
 import { findEvent } from '../core/events/eventCollection';
 import { isAwaitingDeparture } from '../core/events/status';
@@ -19,6 +20,7 @@ export function useNavigationRequests(
   onStartDeferred: (eventId: string) => void,
 ): void {
   const store = useStore();
+  const { closeAllOverlays } = useContext(OverlayContext);
   const request = useStoreValue(state => state.navigationRequest);
 
   useEffect(() => {
@@ -30,6 +32,7 @@ export function useNavigationRequests(
     const state = store.getState();
     const event = findEvent(state, request.eventId);
     if (!event) {
+      closeAllOverlays();
       navigation.dispatch(createReturnAction(stack));
       return;
     }
@@ -46,9 +49,10 @@ export function useNavigationRequests(
       topRoute.name === 'EventList' ||
       isEventRoute(topRoute, 'Timeline', event.id);
     if (request.cause === 'open' || canInterrupt) {
+      closeAllOverlays();
       navigation.dispatch(createOpenEventAction(stack, routeName, event.id));
     } else {
       onStartDeferred(event.id);
     }
-  }, [request, navigation, store, onStartDeferred]);
+  }, [request, navigation, store, closeAllOverlays, onStartDeferred]);
 }

@@ -117,6 +117,7 @@ describe('getItems', () => {
         location: '12 Hill Street',
         startAt: 1799655300000,
         isAllDay: false,
+        isRecurring: false,
       },
     ]);
   });

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { getButton, queryButton } from '../../../__tests__/screenQueries';
+import { getButton, queryButton } from '../../../dev/testing/screenQueries';
 import { renderApp } from '../../../dev/testing/renderApp';
 import {
   advanceTime,

@@ -3,7 +3,7 @@ import {
   getButton,
   listHostAncestors,
   queryButton,
-} from '../../../__tests__/screenQueries';
+} from '../../../dev/testing/screenQueries';
 import { buildEvent, buildShowerHistory } from '../../../dev/fixtures/builders';
 import { GYM_EVENT, LARGEST_EVENT } from '../../../dev/fixtures/samples';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -15,6 +15,7 @@ import {
   runAndRender,
   typeText,
 } from '../../../dev/testing/userActions';
+import { AppTextInput } from '../ui';
 
 const ROW_HEIGHT = 56;
 
@@ -31,13 +32,23 @@ function listTaskNames() {
 }
 
 describe('entering tasks', () => {
-  it('inserts a focused row below on Return', async () => {
+  it('inserts a row below on Return', async () => {
     await openEditor();
 
     await pressReturn('Task 1 name');
 
     expect(listTaskNames()).toEqual(['Shower', '', 'Get dressed', 'Pack bag']);
-    expect(screen.getByLabelText('Task 2 name')).toHaveProp('autoFocus', true);
+  });
+
+  it('focuses the row that Return inserted', async () => {
+    await openEditor();
+
+    await pressReturn('Task 1 name');
+
+    const inputs = screen
+      .UNSAFE_getAllByType(AppTextInput)
+      .filter(input => input.props.autoFocus);
+    expect(inputs.map(input => input.props.label)).toEqual(['Task 2 name']);
   });
 
   it('removes an unnamed row on Return', async () => {

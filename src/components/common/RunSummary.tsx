@@ -40,6 +40,7 @@ export function RunSummary({ rows, onAcceptSuggestion }: RunSummaryProps) {
                 {suggestedMin !== null && (
                   <AppButton
                     label={`Use ${suggestedMin}`}
+                    accessibilityHint={`Sets the minutes for ${task.name}`}
                     variant="tinted"
                     size="small"
                     onPress={() =>

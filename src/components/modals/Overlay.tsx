@@ -63,7 +63,7 @@ function Backdrop({
 
 function MountedOverlay({ isOpen, onClose, renderContent }: OverlayProps) {
   const id = useId();
-  const setOverlay = useContext(OverlayContext);
+  const { setOverlay } = useContext(OverlayContext);
   const [progress] = useState(() => new Animated.Value(0));
 
   useLayoutEffect(() => {

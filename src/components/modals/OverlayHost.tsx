@@ -1,6 +1,5 @@
 import {
   createContext,
-  useCallback,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -14,9 +13,32 @@ interface OverlayEntry {
   onClose(): void;
 }
 
-type SetOverlay = (id: string, entry: OverlayEntry | null) => void;
+interface OverlayRegistry {
+  setOverlay(id: string, entry: OverlayEntry | null): void;
+  closeAllOverlays(): void;
+}
 
-export const OverlayContext = createContext<SetOverlay>(() => {});
+export const OverlayContext = createContext<OverlayRegistry>({
+  setOverlay() {},
+  closeAllOverlays() {},
+});
+
+function createRegistry(
+  onChange: (entriesById: Map<string, OverlayEntry>) => void,
+): OverlayRegistry {
+  const entriesById = new Map<string, OverlayEntry>();
+  return {
+    setOverlay(id, entry) {
+      if (entry) {
+        entriesById.set(id, entry);
+      } else {
+        entriesById.delete(id);
+      }
+      onChange(new Map(entriesById));
+    },
+    closeAllOverlays: () => entriesById.forEach(entry => entry.onClose()),
+  };
+}
 
 /**
  * Renders every sheet and dialog inside one Modal. iOS cannot present two sibling
@@ -27,24 +49,13 @@ export function OverlayHost({ children }: PropsWithChildren) {
   const [entriesById, setEntriesById] = useState(
     new Map<string, OverlayEntry>(),
   );
-
-  const setOverlay = useCallback<SetOverlay>((id, entry) => {
-    setEntriesById(previousEntries => {
-      const entries = new Map(previousEntries);
-      if (entry) {
-        entries.set(id, entry);
-      } else {
-        entries.delete(id);
-      }
-      return entries;
-    });
-  }, []);
+  const [registry] = useState(() => createRegistry(setEntriesById));
 
   const topEntry = [...entriesById.values()]
     .filter(entry => entry.isOpen)
     .at(-1);
   return (
-    <OverlayContext value={setOverlay}>
+    <OverlayContext value={registry}>
       {children}
       {entriesById.size > 0 && (
         <Modal

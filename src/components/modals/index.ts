@@ -6,7 +6,7 @@ export * from './MenuSheet';
 export * from './MinutesField';
 export * from './MinutesSheet';
 export type { OverlayControl } from './Overlay';
-export { OverlayHost } from './OverlayHost';
+export * from './OverlayHost';
 export * from './RoutineNameSheet';
 export * from './TimeSheet';
 export * from './useOverlayControl';

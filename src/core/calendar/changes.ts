@@ -1,5 +1,5 @@
 import { rescheduleEvent } from '../events/schedule';
-import { floorToStep, HOUR_MS, MINUTE_MS } from '../time/units';
+import { DAY_MS, floorToStep, HOUR_MS, MINUTE_MS } from '../time/units';
 import type { CalendarItem, PrepEvent } from '../types';
 import { getImportKey, indexEventIdsByImportKey } from './offers';
 
@@ -22,6 +22,7 @@ export type CalendarChange =
 function findMovedStartAt(
   startTimes: number[],
   previousStartAt: number,
+  isRecurring: boolean,
 ): number | undefined {
   const sortedTimes = [...new Set(startTimes)].sort(
     (first, second) => first - second,
@@ -29,7 +30,9 @@ function findMovedStartAt(
   const intervalsMs = sortedTimes
     .slice(1)
     .map((startAt, index) => startAt - sortedTimes[index]);
-  const maxDistanceMs = Math.min(...intervalsMs) - HOUR_MS;
+  const isIntervalUnknown = isRecurring && intervalsMs.length === 0;
+  const maxDistanceMs =
+    (isIntervalUnknown ? DAY_MS : Math.min(...intervalsMs)) - HOUR_MS;
   const getDistanceMs = (startAt: number) =>
     Math.abs(startAt - previousStartAt);
   return sortedTimes
@@ -47,13 +50,18 @@ function findChange(
   if (calendarEventId === null || calendarStartAt === null) {
     return null;
   }
-  const startTimes = items
-    .filter(item => item.id === calendarEventId && !item.isAllDay)
-    .map(item => item.startAt);
+  const occurrences = items.filter(
+    item => item.id === calendarEventId && !item.isAllDay,
+  );
+  const startTimes = occurrences.map(item => item.startAt);
   if (startTimes.includes(calendarStartAt)) {
     return null;
   }
-  const itemStartAt = findMovedStartAt(startTimes, calendarStartAt);
+  const itemStartAt = findMovedStartAt(
+    startTimes,
+    calendarStartAt,
+    occurrences.some(item => item.isRecurring),
+  );
   if (
     itemStartAt === undefined ||
     eventIdsByImportKey.has(getImportKey(calendarEventId, itemStartAt))

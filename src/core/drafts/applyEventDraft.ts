@@ -11,16 +11,11 @@ import { startEvent } from '../guidedPrep/transitions';
 import { omitTrailingBlankTask } from '../input/validation';
 import { ALL_WEEKDAYS } from '../time/localTime';
 import { MINUTE_MS } from '../time/units';
-import type {
-  EventTask,
-  LocalDate,
-  PrepEvent,
-  Recurrence,
-  TimeZone,
-} from '../types';
+import type { EventTask, PrepEvent, Recurrence, TimeZone } from '../types';
 import {
   pickCopiedFields,
   resolveDraftArrival,
+  type DraftArrival,
   type EventDraft,
 } from './eventDraft';
 
@@ -28,17 +23,28 @@ export type CompleteEventDraft = EventDraft & { commuteMin: number };
 
 function buildRecurrence(
   draft: EventDraft,
-  date: LocalDate,
-  storedRecurrence: Recurrence | null | undefined,
+  arrival: DraftArrival,
+  storedEvent: PrepEvent | undefined,
 ): Recurrence | null {
   if (draft.repeatWeekdays.length === 0) {
     return null;
   }
+  const weekdays = ALL_WEEKDAYS.filter(day =>
+    draft.repeatWeekdays.includes(day),
+  );
+  const storedRecurrence = storedEvent?.recurrence;
+  if (
+    storedRecurrence &&
+    draft.isActive &&
+    storedEvent.arrivalAt === arrival.arrivalAt
+  ) {
+    return { ...storedRecurrence, weekdays };
+  }
   return {
     seriesId: storedRecurrence?.seriesId ?? draft.id,
     occurrenceIndex: storedRecurrence?.occurrenceIndex ?? 0,
-    weekdays: ALL_WEEKDAYS.filter(day => draft.repeatWeekdays.includes(day)),
-    date,
+    weekdays,
+    date: arrival.date,
     minuteOfDay: draft.minuteOfDay,
   };
 }
@@ -67,7 +73,7 @@ function buildPlannedEvent(
     tasks,
     status: 'planned',
     notificationId: null,
-    recurrence: buildRecurrence(draft, date, storedEvent?.recurrence),
+    recurrence: buildRecurrence(draft, { date, arrivalAt }, storedEvent),
     canAutoStart: startAt > now || (storedEvent?.canAutoStart ?? true),
     isUnattended: false,
     departedAt: null,

@@ -163,8 +163,10 @@ export function createDraftForEditing(
   event: PrepEvent,
   timeZone: TimeZone,
 ): EventDraft {
+  // A run in progress keeps its instant, even after a change of time zone.
+  const plannedTime = event.status === 'planned' ? event.recurrence : null;
   const { date, minuteOfDay } =
-    event.recurrence ?? toWallClockTime(event.arrivalAt, timeZone);
+    plannedTime ?? toWallClockTime(event.arrivalAt, timeZone);
   const tasks = [
     ...event.tasks.filter(isTaskFinished),
     ...event.tasks.filter(task => !isTaskFinished(task)),

@@ -75,13 +75,3 @@ export function buildTaskSlots(event: PrepEvent, now: number): TaskSlot[] {
   }
   return slots;
 }
-
-export function findOverlappingEvent(
-  events: PrepEvent[],
-  { id, startAt, arrivalAt }: Pick<PrepEvent, 'id' | 'startAt' | 'arrivalAt'>,
-): PrepEvent | undefined {
-  return events.find(
-    event =>
-      event.id !== id && event.startAt < arrivalAt && startAt < event.arrivalAt,
-  );
-}

@@ -15,7 +15,6 @@ function replacesOpenEvent(
   }
   // An occurrence that ended during the edit replaces the one that followed it.
   const replacesNextOccurrence =
-    draft.repeatWeekdays.length > 0 &&
     findOpenOccurrence(collection.openEvents, storedEvent) !== undefined;
   return isEventOpen(storedEvent) || replacesNextOccurrence;
 }

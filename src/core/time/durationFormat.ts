@@ -1,5 +1,5 @@
 import { formatCount } from '../../utils/text';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from './units';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './units';
 
 function splitSeconds(totalSeconds: number) {
   return {
@@ -30,11 +30,14 @@ export function formatCompactDuration(durationMin: number): string {
     : `${hours} h ${padTwoDigits(minutes)}`;
 }
 
-/** "42 min" or "3 h 5 min", rounded up; from 24 hours "2 days", rounded. */
+/** "42 min" or "3 h 5 min", rounded up; from 24 hours "1 day 16 h", rounded down. */
 export function formatTimeRemaining(remainingMs: number): string {
-  return remainingMs < DAY_MS
-    ? formatDurationMin(Math.ceil(remainingMs / MINUTE_MS))
-    : formatCount(Math.round(remainingMs / DAY_MS), 'day');
+  if (remainingMs < DAY_MS) {
+    return formatDurationMin(Math.ceil(remainingMs / MINUTE_MS));
+  }
+  const daysText = formatCount(Math.floor(remainingMs / DAY_MS), 'day');
+  const hourCount = Math.floor((remainingMs % DAY_MS) / HOUR_MS);
+  return hourCount === 0 ? daysText : `${daysText} ${hourCount} h`;
 }
 
 /** "7:24" or "1:05:00"; "+3:10" if remainingMs is negative. Seconds round up. */

@@ -4,7 +4,7 @@ import {
   getCountdownText,
   getHeading,
   queryButton,
-} from '../../../__tests__/screenQueries';
+} from '../../../dev/testing/screenQueries';
 import {
   buildEvent,
   buildTasks,
@@ -106,7 +106,7 @@ describe('when the start time passes in the editor', () => {
 });
 
 describe('when a run completes above the editor of its event', () => {
-  it.failing('keeps the event done after Save', async () => {
+  it('keeps the event done after Save', async () => {
     const { services } = await renderApp({
       events: [buildEvent({ tasks: buildTasks({ Shower: 30 }) })],
     });
@@ -134,19 +134,16 @@ describe('opening the app after the start time', () => {
     expect(screen.getByText('until 08:22')).toBeOnTheScreen();
   });
 
-  it.failing(
-    "does not leave the editor's sheet above Guided Prep",
-    async () => {
-      const { services } = await renderApp({ events: [buildEvent()] });
-      await pressButton('New event');
-      await pressButton('Buffer, 10 min');
+  it("does not leave the editor's sheet above Guided Prep", async () => {
+    const { services } = await renderApp({ events: [buildEvent()] });
+    await pressButton('New event');
+    await pressButton('Buffer, 10 min');
 
-      await returnToAppAt(services, '08:07');
+    await returnToAppAt(services, '08:07');
 
-      expect(getHeading('Shower')).toBeOnTheScreen();
-      expect(queryButton('Set')).not.toBeOnTheScreen();
-    },
-  );
+    expect(getHeading('Shower')).toBeOnTheScreen();
+    expect(queryButton('Set')).not.toBeOnTheScreen();
+  });
 
   it('does not restart a stopped event', async () => {
     const app = await renderApp({

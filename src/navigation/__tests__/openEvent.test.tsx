@@ -4,7 +4,7 @@ import {
   getCountdownText,
   getHeading,
   queryHeading,
-} from '../../../__tests__/screenQueries';
+} from '../../../dev/testing/screenQueries';
 import { buildEvent, runEvent } from '../../../dev/fixtures/builders';
 import { GYM_EVENT, WORK_SERIES } from '../../../dev/fixtures/samples';
 import { parseTime } from '../../../dev/fixtures/time';
@@ -103,7 +103,7 @@ describe('a notification tap', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
   });
 
-  it.failing('closes the Delete dialog of another event', async () => {
+  it('closes the Delete dialog of another event', async () => {
     const { services } = await renderApp({ events });
     await pressButton('Gym');
     await pressButton('Delete');

@@ -6,6 +6,7 @@ import {
 } from '../../core/calendar/changes';
 import { DAY_MS } from '../../core/time/units';
 import type { PrepEvent } from '../../core/types';
+import { ignoreError } from '../../utils/ignoreError';
 import { rejectOnTimeout } from '../../utils/rejectOnTimeout';
 import { commitEvents, commitSettings } from '../commits';
 import type { ActionContext } from '../createActionContext';
@@ -38,16 +39,31 @@ export function createCalendarActions(context: ActionContext) {
       return { status: 'calendarMissing', calendars, items: [] };
     }
     const now = getCurrentTime();
-    const items = await calendarReader.getItems(
-      calendar.id,
-      now - READ_WINDOW_PAST_MS,
-      now + READ_WINDOW_FUTURE_MS,
-    );
-    return { status: 'ready', calendars, items };
+    const items = await calendarReader
+      .getItems(
+        calendar.id,
+        now - READ_WINDOW_PAST_MS,
+        now + READ_WINDOW_FUTURE_MS,
+      )
+      .catch(() => null);
+    return {
+      status: items ? 'ready' : 'failed',
+      calendars,
+      items: items ?? [],
+    };
   }
 
   function setCalendarStatus(status: CalendarState['status']): void {
     setState({ calendar: { ...getState().calendar, status, items: [] } });
+  }
+
+  async function clearOutdatedDenial(): Promise<void> {
+    if (
+      getState().calendar.status === 'permissionDenied' &&
+      (await calendarReader.hasPermission())
+    ) {
+      setCalendarStatus('off');
+    }
   }
 
   async function refreshCalendar(): Promise<void> {
@@ -55,6 +71,7 @@ export function createCalendarActions(context: ActionContext) {
     const requestId = latestRequestId;
     const { settings } = getState();
     if (!isCalendarSynced(getState())) {
+      await clearOutdatedDenial().catch(ignoreError);
       return;
     }
     if (getState().calendar.status !== 'ready') {

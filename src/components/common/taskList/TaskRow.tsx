@@ -103,6 +103,7 @@ export function TaskRow({
             </AppText>
             <TextButton
               label={`Use ${suggestedMin}`}
+              accessibilityHint={`Sets the minutes for ${taskName}`}
               onPress={() => props.onDurationChange(suggestedMin)}
             />
           </Row>

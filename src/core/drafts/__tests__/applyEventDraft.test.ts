@@ -165,3 +165,15 @@ describe('an edit of a series', () => {
     expect(editEvent(SERIES, { repeatWeekdays: [] }).recurrence).toBeNull();
   });
 });
+
+it('keeps the instant of a running occurrence that is renamed in another zone', () => {
+  const event = runEvent(buildEvent({ repeatWeekdays: ALL_WEEKDAYS }));
+  const timeZone = createIntlTimeZone('Europe/Paris');
+
+  expect(
+    editEvent(event, { title: 'Office' }, parseTime('08:05'), timeZone),
+  ).toMatchObject({
+    arrivalAt: parseTime('09:00'),
+    recurrence: { minuteOfDay: 540 },
+  });
+});

@@ -2,12 +2,7 @@ import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
 import { BASE_TIME_LOCALE, parseTime } from '../../../../dev/fixtures/time';
 import { extendRunningTask } from '../../guidedPrep/transitions';
 import { formatClockTime } from '../../time/timeFormat';
-import {
-  buildTaskSlots,
-  computeStartAt,
-  findOverlappingEvent,
-  getLeaveAt,
-} from '../schedule';
+import { buildTaskSlots, computeStartAt, getLeaveAt } from '../schedule';
 
 function formatSlots(event, now) {
   return buildTaskSlots(event, now).map(({ startAt, endAt }) =>
@@ -66,28 +61,5 @@ describe('buildTaskSlots', () => {
       '08:18-08:28',
       '08:28-08:33',
     ]);
-  });
-});
-
-describe('findOverlappingEvent', () => {
-  it.each([
-    ['08:00', undefined],
-    ['08:01', 'work'],
-    ['09:59', 'work'],
-    ['10:00', undefined],
-  ])(
-    'for a one-hour plan that arrives at %s finds %s',
-    (arrivalTime, expectedId) => {
-      const event = buildEvent({
-        id: 'gym',
-        arrivalAt: parseTime(arrivalTime),
-      });
-
-      expect(findOverlappingEvent([buildEvent()], event)?.id).toBe(expectedId);
-    },
-  );
-
-  it('ignores the stored version of the same event', () => {
-    expect(findOverlappingEvent([buildEvent()], buildEvent())).toBeUndefined();
   });
 });

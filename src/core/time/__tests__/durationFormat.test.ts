@@ -39,6 +39,7 @@ describe('formatTimeRemaining', () => {
     [3_600_000, '1 h'],
     [3_601_000, '1 h 1 min'],
     [86_400_000, '1 day'],
+    [145_800_000, '1 day 16 h'],
     [172_800_000, '2 days'],
   ])('formats %d ms as "%s"', (remainingMs, expected) => {
     expect(formatTimeRemaining(remainingMs)).toBe(expected);

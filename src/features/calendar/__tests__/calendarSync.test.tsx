@@ -81,32 +81,26 @@ describe('calendar sync in Settings', () => {
     expect(screen.getByText(/^Calendar access is off/)).toBeOnTheScreen();
   });
 
-  it.failing(
-    'clears the denial after a grant in the system settings',
-    async () => {
-      const { calendarReader, device } = await denyPermission();
+  it('clears the denial after a grant in the system settings', async () => {
+    const { calendarReader, device } = await denyPermission();
 
-      calendarReader.grantsPermission = true;
-      await runAndRender(() => device.reopenApp());
+    calendarReader.grantsPermission = true;
+    await runAndRender(() => device.reopenApp());
 
-      expect(screen.queryByText(/^Calendar access is off/)).toBeNull();
-    },
-  );
+    expect(screen.queryByText(/^Calendar access is off/)).toBeNull();
+  });
 
-  it.failing(
-    'lists the calendars although reading the items fails',
-    async () => {
-      await openSettings({
-        calendarItems: [],
-        configureServices: ({ calendarReader }) =>
-          calendarReader.gate.setMode('fail'),
-      });
+  it('lists the calendars although reading the items fails', async () => {
+    await openSettings({
+      calendarItems: [],
+      configureServices: ({ calendarReader }) =>
+        calendarReader.gate.setMode('fail'),
+    });
 
-      await pressButton('Calendar');
+    await pressButton('Calendar');
 
-      expect(screen.queryAllByRole('radio')).toHaveLength(2);
-    },
-  );
+    expect(screen.queryAllByRole('radio')).toHaveLength(2);
+  });
 });
 
 describe('imported 19:00 flight with an arrival at 16:00', () => {
@@ -196,7 +190,7 @@ describe('imported 19:00 flight with an arrival at 16:00', () => {
     expect(screen.queryByRole('button', { name: 'Update' })).toBeNull();
   });
 
-  it.failing('does not offer a moved item for a second import', async () => {
+  it('does not offer a moved item for a second import', async () => {
     const { services } = await renderImportedFlight();
     await reopenWithItems(services, [buildFlight('20:30')]);
 
@@ -216,20 +210,20 @@ describe('imported 19:00 flight with an arrival at 16:00', () => {
     expect(getReminderTime(services)).toBe(parseTime('14:55'));
   });
 
-  it.failing(
-    'reports a removal when one other occurrence remains',
-    async () => {
-      const nextFlight = buildFlight('19:00', '2027-01-18');
-      const { services } = await renderImportedFlight([
-        buildFlight('19:00'),
-        nextFlight,
-      ]);
+  it('reports a removal when one other occurrence remains', async () => {
+    const nextFlight = {
+      ...buildFlight('19:00', '2027-01-18'),
+      isRecurring: true,
+    };
+    const { services } = await renderImportedFlight([
+      buildFlight('19:00'),
+      nextFlight,
+    ]);
 
-      await reopenWithItems(services, [nextFlight]);
+    await reopenWithItems(services, [nextFlight]);
 
-      expect(screen.getByText(NOTICE_PATTERN)).toHaveTextContent(/no longer/);
-    },
-  );
+    expect(screen.getByText(NOTICE_PATTERN)).toHaveTextContent(/no longer/);
+  });
 
   it('does not report a failed read as a removal', async () => {
     const { services } = await renderImportedFlight();

@@ -3,6 +3,10 @@ import { groupByDay } from '../../../components/common';
 import { CalendarChoiceSheet } from '../../../components/modals';
 import { useActions, useStoreValue } from '../../../contexts';
 import {
+  acknowledgeCalendarChange,
+  findCalendarChanges,
+} from '../../../core/calendar/changes';
+import {
   listCalendarOffers,
   type CalendarOffer,
 } from '../../../core/calendar/offers';
@@ -27,23 +31,32 @@ export function CalendarImportScreen({
   const { status, items } = useStoreValue(state => state.calendar);
   const isSynced = useStoreValue(isCalendarSynced);
   const [choiceSheetProps, openChoiceSheet] = useCalendarChoice();
+  const calendarId = choiceSheetProps.selectedId;
 
   const sections = useMemo(() => {
-    const offers = listCalendarOffers(items, events, clock.now);
+    // An imported item that moved counts as imported at its new start.
+    const relinkedEvents = findCalendarChanges(events, calendarId, items).map(
+      change => acknowledgeCalendarChange(change, clock.now),
+    );
+    const offers = listCalendarOffers(
+      items,
+      [...events, ...relinkedEvents],
+      clock.now,
+    );
     return groupByDay(
       offers,
       offer => offer.item.startAt,
       clock.today,
       clock.timeZone,
     );
-  }, [items, events, clock]);
+  }, [items, events, calendarId, clock]);
 
   function handleSelect({ item, importedEventId }: CalendarOffer) {
     if (importedEventId) {
       navigation.navigate('Timeline', { eventId: importedEventId });
     } else {
       openEventEditor(context =>
-        createDraftFromCalendarItem(item, choiceSheetProps.selectedId, context),
+        createDraftFromCalendarItem(item, calendarId, context),
       );
     }
   }

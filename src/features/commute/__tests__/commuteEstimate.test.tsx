@@ -99,17 +99,14 @@ describe('estimate over 600 minutes', () => {
     expect(screen.queryByRole('button', { name: /^Use / })).toBeNull();
   });
 
-  it.failing(
-    'does not label typed minutes with the unusable match',
-    async () => {
-      await estimateDriveToParis();
+  it('does not label typed minutes with the unusable match', async () => {
+    await estimateDriveToParis();
 
-      await typeText('Commute minutes', '25');
-      await pressButton('Use 25 min');
+    await typeText('Commute minutes', '25');
+    await pressButton('Use 25 min');
 
-      expect(screen.queryByText('Rue de Rivoli, Paris')).toBeNull();
-    },
-  );
+    expect(screen.queryByText('Rue de Rivoli, Paris')).toBeNull();
+  });
 });
 
 describe('gazetteer', () => {

@@ -215,21 +215,16 @@ describe('no location access', () => {
     expect(device.settingsOpenCount).toBe(1);
   });
 
-  it.failing(
-    'clears the denial after a grant in the system settings',
-    async () => {
-      const services = await openCommute(({ locator }) => {
-        locator.access = 'denied';
-      });
+  it('clears the denial after a grant in the system settings', async () => {
+    const services = await openCommute(({ locator }) => {
+      locator.access = 'denied';
+    });
 
-      services.locator.access = 'granted';
-      await runAndRender(() => services.device.reopenApp());
+    services.locator.access = 'granted';
+    await runAndRender(() => services.device.reopenApp());
 
-      expect(
-        screen.queryByText(/isn't allowed to use your location/),
-      ).toBeNull();
-    },
-  );
+    expect(screen.queryByText(/isn't allowed to use your location/)).toBeNull();
+  });
 });
 
 describe('offline', () => {

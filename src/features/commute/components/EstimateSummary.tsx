@@ -38,7 +38,7 @@ export function EstimateSummary({
 }: EstimateSummaryProps) {
   const isLargeText = useIsLargeText();
   const estimatedMin = minutes.getEstimatedMin(minutes.mode) ?? 0;
-  const isTooFar = estimatedMin > COMMUTE_LIMIT.max;
+  const { isTooFar } = minutes;
   const color = isTooFar ? 'amber' : 'accent';
   const routeText = formatRoute(route, regionCode);
   useAnnouncement(`${formatCount(estimatedMin, 'minute')}, ${routeText}`);

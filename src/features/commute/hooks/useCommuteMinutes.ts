@@ -3,7 +3,7 @@ import {
   estimateCommuteMinutes,
   PARKING_MIN,
 } from '../../../core/commute/estimate';
-import { COMMUTE_LIMIT, isInRange } from '../../../core/input/limits';
+import { COMMUTE_LIMIT } from '../../../core/input/limits';
 import { validateMinutesInput } from '../../../core/input/parseDuration';
 import type { TravelMode } from '../../../core/types';
 
@@ -26,6 +26,8 @@ export function useCommuteMinutes(
       : estimateCommuteMinutes(distanceKm, travelMode) + parkingMin;
   }
 
+  const estimatedMin = getEstimatedMin(mode);
+  const isTooFar = (estimatedMin ?? 0) > COMMUTE_LIMIT.max;
   const typedResult =
     typedText.trim() === ''
       ? null
@@ -35,14 +37,12 @@ export function useCommuteMinutes(
     if (typedResult) {
       return typedResult.isValid ? typedResult.minutes : null;
     }
-    const estimatedMin = getEstimatedMin(mode);
-    return estimatedMin !== null && isInRange(estimatedMin, COMMUTE_LIMIT)
-      ? estimatedMin
-      : null;
+    return isTooFar ? null : estimatedMin;
   }
 
   return {
     mode,
+    isTooFar,
     includesParking,
     typedText,
     typedErrorMessage:

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useActions, useServices } from '../../../contexts';
 import { rejectOnTimeout } from '../../../utils/rejectOnTimeout';
 import {
@@ -25,7 +25,7 @@ function isLocationFailure(failure: LookupFailure): boolean {
 }
 
 export function useRouteLookup(initialDestinationText: string) {
-  const { geocoder } = useServices();
+  const { device, geocoder } = useServices();
   const { requestLocationPermission } = useActions();
   const isOnline = useIsOnline();
   const [input, setInput] = useState<RouteInput>({
@@ -51,6 +51,20 @@ export function useRouteLookup(initialDestinationText: string) {
       );
     }
   }
+
+  // A user who leaves the app may allow location, so the next lookup tries it again.
+  const hasLocationFailure =
+    lookup.status === 'failed' && isLocationFailure(lookup.failure);
+  useEffect(() => {
+    if (hasLocationFailure) {
+      return device.subscribeToForegroundChanges(isInForeground => {
+        if (!isInForeground) {
+          setInput(current => ({ ...current, origin: null }));
+          setLookup({ status: 'idle' });
+        }
+      });
+    }
+  }, [device, hasLocationFailure]);
 
   function changeInput(newInput: RouteInput) {
     pendingRequestRef.current = null;

@@ -33,8 +33,11 @@ export function CommuteScreen({ navigation, route }: ScreenProps<'Commute'>) {
   }
 
   function handleUse(commuteMin: number) {
+    // A match that is too far away to use is probably the wrong place.
     const label =
-      resolvedRoute?.destination.label ?? form.input.destination.text;
+      resolvedRoute && !minutes.isTooFar
+        ? resolvedRoute.destination.label
+        : form.input.destination.text;
     returnSelection({
       commuteMin,
       destinationLabel: normalizeDestinationLabel(label),

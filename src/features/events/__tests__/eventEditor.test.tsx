@@ -3,7 +3,7 @@ import {
   getButton,
   getHeading,
   getVisibleText,
-} from '../../../../__tests__/screenQueries';
+} from '../../../../dev/testing/screenQueries';
 import {
   buildEvent,
   buildPlannedEvents,

@@ -5,7 +5,7 @@ import {
   getHeading,
   getVisibleText,
   queryButton,
-} from '../../../../__tests__/screenQueries';
+} from '../../../../dev/testing/screenQueries';
 import {
   buildEvent,
   buildPlannedEvents,
@@ -180,6 +180,16 @@ describe('notification banners', () => {
     await pressButton('Open system settings');
 
     expect(services.notifier.openedSettings).toEqual(['notifications']);
+  });
+
+  it('offers reminders for events restored without permission', async () => {
+    const { services } = await renderWithNotifierState({
+      permissionStatus: 'undetermined',
+    });
+
+    await pressButton('Turn on reminders');
+
+    expect(await services.notifier.getPendingIds()).toContain('work:reminder');
   });
 
   it('clears on return with permission granted', async () => {

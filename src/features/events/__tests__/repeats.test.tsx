@@ -5,7 +5,7 @@ import {
   getVisibleText,
   queryButton,
   queryHeading,
-} from '../../../../__tests__/screenQueries';
+} from '../../../../dev/testing/screenQueries';
 import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
 import { WORK_SERIES } from '../../../../dev/fixtures/samples';
 import { parseTime } from '../../../../dev/fixtures/time';
@@ -145,7 +145,20 @@ describe('Skip next', () => {
     expect(screen.getByText('Today, Mon 11 Jan')).toBeOnTheScreen();
   });
 
-  it.failing('closes its dialog when the occurrence starts', async () => {
+  it('stays in effect when its weekday is turned off and on again', async () => {
+    await openSeriesTimeline();
+    await pressButton('Skip next');
+    await pressButton('Skip this day');
+    await pressButton('Edit');
+    await pressButton('Repeat, Weekdays');
+
+    await pressControl('checkbox', 'Monday');
+    await pressControl('checkbox', 'Monday');
+
+    expect(queryButton('Date, Tomorrow')).toBeOnTheScreen();
+  });
+
+  it('closes its dialog when the occurrence starts', async () => {
     const { services } = await openSeriesTimeline();
     await pressButton('Skip next');
 

@@ -5,7 +5,7 @@ import {
   getHeading,
   getVisibleText,
   queryButton,
-} from '../../../../__tests__/screenQueries';
+} from '../../../../dev/testing/screenQueries';
 import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
 import { GYM_EVENT, PAST_EVENTS } from '../../../../dev/fixtures/samples';
 import { parseTime } from '../../../../dev/fixtures/time';

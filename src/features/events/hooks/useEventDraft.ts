@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStoreValue } from '../../../contexts';
 import {
@@ -5,10 +6,12 @@ import {
   type EventDraft,
 } from '../../../core/drafts/eventDraft';
 import { findEvent } from '../../../core/events/eventCollection';
+import { findOpenOccurrence } from '../../../core/events/recurrence';
 import { findCommuteByTitle } from '../../../core/history/recentInput';
 import type { PrepEvent } from '../../../core/types';
 import { useRecentEvents, type LocalClock } from '../../../hooks';
 import type { RouteParams } from '../../../navigation/types';
+import { createId } from '../../../utils/createId';
 
 export type UpdateDraft = (changes: Partial<EventDraft>) => void;
 
@@ -29,13 +32,40 @@ function prefillCommute(
   };
 }
 
+/**
+ * An event that was completed during its edit is history, so the draft moves to the
+ * next occurrence of its series or becomes a new event.
+ */
+function retargetDraft(
+  draft: EventDraft,
+  nextOccurrence: PrepEvent | undefined,
+): EventDraft {
+  return {
+    ...draft,
+    id: nextOccurrence?.id ?? createId(),
+    date: nextOccurrence?.recurrence?.date ?? draft.date,
+    isActive: false,
+  };
+}
+
 export function useEventDraft(
-  { draft: initialDraft, commuteSelection }: RouteParams['EventEditor'],
+  { draft: routeDraft, commuteSelection }: RouteParams['EventEditor'],
   clock: LocalClock,
 ) {
-  const storedEvent = useStoreValue(state => findEvent(state, initialDraft.id));
-  const recentEvents = useRecentEvents();
+  // A double tap on the opener replaces routeDraft by one with another id.
+  const [initialDraft] = useState(routeDraft);
   const [editedDraft, setEditedDraft] = useState(initialDraft);
+  const storedEvent = useStoreValue(state => findEvent(state, editedDraft.id));
+  const openEvents = useStoreValue(state => state.openEvents);
+  const recentEvents = useRecentEvents();
+  const isFocused = useIsFocused();
+
+  // Until the editor is back on top, Undo can still reactivate the event.
+  if (isFocused && storedEvent?.status === 'done') {
+    setEditedDraft(
+      retargetDraft(editedDraft, findOpenOccurrence(openEvents, storedEvent)),
+    );
+  }
 
   const [appliedSelection, setAppliedSelection] = useState(commuteSelection);
   if (commuteSelection !== appliedSelection) {
@@ -44,12 +74,12 @@ export function useEventDraft(
   }
 
   const updateDraft: UpdateDraft = changes => {
-    const isPlannedSeries =
-      storedEvent?.status === 'planned' && storedEvent.recurrence !== null;
+    const storedWeekdays =
+      storedEvent?.status === 'planned' && storedEvent.recurrence?.weekdays;
     setEditedDraft(draft =>
-      isPlannedSeries && changes.repeatWeekdays
+      storedWeekdays && changes.repeatWeekdays
         ? setSeriesWeekdays(
-            draft,
+            { ...draft, repeatWeekdays: storedWeekdays },
             changes.repeatWeekdays,
             clock.now,
             clock.timeZone,

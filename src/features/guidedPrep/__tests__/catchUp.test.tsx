@@ -5,7 +5,7 @@ import {
   getHeading,
   getVisibleText,
   queryButton,
-} from '../../../../__tests__/screenQueries';
+} from '../../../../dev/testing/screenQueries';
 import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
 import { parseTime } from '../../../../dev/fixtures/time';
 import { renderApp } from '../../../../dev/testing/renderApp';

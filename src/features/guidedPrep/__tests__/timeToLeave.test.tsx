@@ -4,7 +4,7 @@ import {
   getHeading,
   getVisibleText,
   queryButton,
-} from '../../../../__tests__/screenQueries';
+} from '../../../../dev/testing/screenQueries';
 import {
   buildEvent,
   buildRoutine,
@@ -58,16 +58,13 @@ describe('a run that ends on time', () => {
     expect(getVisibleText()).toMatch('Arrive 09:05');
   });
 
-  it.failing(
-    'shows the late minutes if the user stays past the leave time',
-    async () => {
-      const { services } = await finishRunAt('08:34');
+  it('shows the late minutes if the user stays past the leave time', async () => {
+    const { services } = await finishRunAt('08:34');
 
-      await setClockTime(services, parseTime('08:45'));
+    await setClockTime(services, parseTime('08:45'));
 
-      expect(getVisibleText()).toMatch('5 min late');
-    },
-  );
+    expect(getVisibleText()).toMatch('5 min late');
+  });
 });
 
 describe('a run that ends late', () => {
@@ -87,18 +84,15 @@ describe('a run that ends late', () => {
     ]);
   });
 
-  it.failing(
-    'shows the arrival that it shares between two whole minutes',
-    async () => {
-      const { services } = await finishRunAt('08:43');
-      await setClockTime(services, parseTime('08:44:30'));
+  it('shows the arrival that it shares between two whole minutes', async () => {
+    const { services } = await finishRunAt('08:43');
+    await setClockTime(services, parseTime('08:44:30'));
 
-      await pressButton("Tell them I'm late");
+    await pressButton("Tell them I'm late");
 
-      expect(services.device.sharedMessages[0]).toMatch('09:05');
-      expect(getVisibleText()).toMatch('Arrive 09:05');
-    },
-  );
+    expect(services.device.sharedMessages[0]).toMatch('09:05');
+    expect(getVisibleText()).toMatch('Arrive 09:05');
+  });
 });
 
 describe('departure', () => {

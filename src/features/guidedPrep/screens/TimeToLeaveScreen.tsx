@@ -1,6 +1,11 @@
 import { getProjectedArrivalAt } from '../../../core/guidedPrep/projection';
 import type { PrepEvent } from '../../../core/types';
-import { useAppNavigation, useLocalClock, useRunSummary } from '../../../hooks';
+import {
+  useAppNavigation,
+  useClockValue,
+  useLocalClock,
+  useRunSummary,
+} from '../../../hooks';
 import { TimeToLeaveScreenView } from './TimeToLeaveScreen.view';
 
 export function TimeToLeaveScreen({
@@ -12,12 +17,15 @@ export function TimeToLeaveScreen({
 }) {
   const navigation = useAppNavigation();
   const clock = useLocalClock();
+  const projectedArrivalAt = useClockValue(now =>
+    getProjectedArrivalAt(event, now),
+  );
   const summary = useRunSummary(event);
   return (
     <TimeToLeaveScreenView
       event={event}
       clock={clock}
-      projectedArrivalAt={getProjectedArrivalAt(event, clock.now)}
+      projectedArrivalAt={projectedArrivalAt}
       summary={summary}
       onLeave={onLeave}
       onClose={navigation.goBack}

@@ -19,6 +19,8 @@ import {
   formatRunResult,
   projectRun,
 } from '../../../core/guidedPrep/projection';
+import { formatDurationMin } from '../../../core/time/durationFormat';
+import { MINUTE_MS } from '../../../core/time/units';
 import { useIsShortScreen } from '../../../theme';
 import {
   JourneyPanel,
@@ -42,7 +44,11 @@ export function TimeToLeaveScreenView({
 }: TimeToLeaveScreenViewProps) {
   const { event, clock, projectedArrivalAt } = journeyProps;
   const isShortScreen = useIsShortScreen();
-  const projection = projectRun(event, clock.now);
+  const latenessMin = (projectedArrivalAt - event.arrivalAt) / MINUTE_MS;
+  const isLate = latenessMin > 0;
+  const marginText = isLate
+    ? `Running ${formatDurationMin(latenessMin)} late`
+    : formatRunResult(projectRun(event, clock.now));
   return (
     <ScreenLayout
       background="screen"
@@ -63,15 +69,13 @@ export function TimeToLeaveScreenView({
             Time to leave
           </AppText>
           <ToneBadge
-            text={formatRunResult(projection)}
-            tone={projection.latenessMin > 0 ? 'red' : 'green'}
+            text={marginText}
+            tone={isLate ? 'red' : 'green'}
             isLarge
           />
         </Column>
         <JourneyPanel {...journeyProps} />
-        {projectedArrivalAt > event.arrivalAt && (
-          <ShareLatenessButton event={event} />
-        )}
+        {isLate && <ShareLatenessButton event={event} />}
         <RunSummary {...summary} />
       </ScreenScrollView>
     </ScreenLayout>

@@ -143,7 +143,7 @@ describe('Subscribe', () => {
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
 
-  it.failing('reports a cancellation that follows the timeout', async () => {
+  it('reports a cancellation that follows the timeout', async () => {
     const billing = await startHangingTransaction('Subscribe');
     await advanceTime(15_000);
 

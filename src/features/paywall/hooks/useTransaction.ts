@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useActions } from '../../../contexts';
 import { useExclusiveCallback } from '../../../hooks';
-import { rejectOnTimeout, TimeoutError } from '../../../utils/rejectOnTimeout';
+import { rejectOnTimeout } from '../../../utils/rejectOnTimeout';
 import { BILLING_TIMEOUT_MS } from '../billingTimeout';
 
 export type TransactionStatus =
@@ -27,11 +27,16 @@ export function useTransaction() {
       transaction: () => Promise<TransactionStatus>,
     ) => {
       setStatus(busyStatus);
-      try {
-        setStatus(await rejectOnTimeout(transaction(), BILLING_TIMEOUT_MS));
-      } catch (error) {
-        setStatus(error instanceof TimeoutError ? 'timedOut' : 'failed');
-      }
+      // A result that arrives after the timeout replaces its message, but not a retry.
+      const result = transaction().catch((): TransactionStatus => 'failed');
+      setStatus(
+        await rejectOnTimeout(result, BILLING_TIMEOUT_MS).catch(
+          (): TransactionStatus => 'timedOut',
+        ),
+      );
+      result.then(lateStatus =>
+        setStatus(current => (current === 'timedOut' ? lateStatus : current)),
+      );
     },
   );
 

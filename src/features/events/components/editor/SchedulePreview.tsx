@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScheduleBar } from '../../../../components/common';
 import {
@@ -13,11 +13,8 @@ import type {
   DraftArrival,
   EventDraft,
 } from '../../../../core/drafts/eventDraft';
-import {
-  computeStartAt,
-  findOverlappingEvent,
-  getLeaveAt,
-} from '../../../../core/events/schedule';
+import { findOverlappingEvent } from '../../../../core/events/findOverlappingEvent';
+import { computeStartAt, getLeaveAt } from '../../../../core/events/schedule';
 import { omitTrailingBlankTask } from '../../../../core/input/validation';
 import { formatClockTime } from '../../../../core/time/timeFormat';
 import { MINUTE_MS } from '../../../../core/time/units';
@@ -48,13 +45,15 @@ export function SchedulePreview({
   const startAt = computeStartAt(schedule);
   const latenessMin = Math.ceil((clock.now - startAt) / MINUTE_MS);
   const isLate = latenessMin > 0 && arrivalAt > clock.now && !draft.isActive;
-  const overlappingTitle = useStoreValue(
-    state =>
-      findOverlappingEvent(state.openEvents, {
-        id: draft.id,
-        startAt,
-        arrivalAt,
-      })?.title,
+  const openEvents = useStoreValue(state => state.openEvents);
+  const overlappingTitle = useMemo(
+    () =>
+      findOverlappingEvent(
+        openEvents,
+        { id: draft.id, startAt, arrivalAt },
+        clock.timeZone,
+      )?.title,
+    [openEvents, draft.id, startAt, arrivalAt, clock.timeZone],
   );
 
   return (
