@@ -16,6 +16,8 @@ function createPlatformProject(platform, testMatch) {
       ],
     },
     modulePathIgnorePatterns: ['<rootDir>/build/'],
+    // UTCDate must extend the real Date, so it loads before the fake timers.
+    setupFiles: ['@date-fns/utc'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
     transformIgnorePatterns: [
       'node_modules/(?!(react-native|@react-native|@react-navigation|@notifee|@fortawesome/react-native))',
