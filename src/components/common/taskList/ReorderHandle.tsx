@@ -14,19 +14,18 @@ const ACCESSIBILITY_ACTIONS = [
   { name: 'moveDown', label: 'Move down' },
 ];
 
-interface ReorderHandleProps {
+interface ReorderHandleProps extends VerticalDragCallbacks {
   taskName: string;
   /** "2 of 3". */
   positionText: string;
-  dragCallbacks: VerticalDragCallbacks;
   onMove(step: -1 | 1): void;
 }
 
 export function ReorderHandle({
   taskName,
   positionText,
-  dragCallbacks,
   onMove,
+  ...dragCallbacks
 }: ReorderHandleProps) {
   const responderProps = useVerticalDrag(dragCallbacks);
 

@@ -1,4 +1,11 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { getSuggestedDurationMin } from '../../../core/history/learnedDurations';
 import {
@@ -38,20 +45,25 @@ export function TaskListEditor({
   onDragStart,
   ref,
 }: TaskListEditorProps) {
-  const inputsByTaskIdRef = useRef(new Map<string, TextInput | null>());
+  const [inputsByTaskId] = useState(new Map<string, TextInput | null>());
   const editing = useTaskListEditing(tasks, history, onChange);
-  const getRowDrag = useDragReorder({
+  const reorder = useDragReorder({
     rowIds: tasks.map(task => task.id),
     onDragStart,
     onReorder: editing.moveTask,
   });
   const isAddingTasks = tasks.length === 0 || editing.addedTaskId !== null;
 
+  const listRef = useRef({ ...editing, ...reorder });
+  useLayoutEffect(() => {
+    listRef.current = { ...editing, ...reorder };
+  });
+
   useImperativeHandle(ref, () => ({
     focusFirstInvalidTask(taskErrors) {
       const task = tasks.find(({ id }) => taskErrors?.messagesByTaskId[id]);
       if (task) {
-        inputsByTaskIdRef.current.get(task.id)?.focus();
+        inputsByTaskId.get(task.id)?.focus();
       }
       return task !== undefined;
     },
@@ -75,17 +87,10 @@ export function TaskListEditor({
             shouldAutoFocus={
               task.id === editing.addedTaskId && task.name === ''
             }
-            drag={getRowDrag(index)}
-            inputRef={input => {
-              inputsByTaskIdRef.current.set(task.id, input);
-            }}
-            onNameChange={name => editing.renameTask(task.id, name)}
-            onDurationChange={minutes =>
-              editing.setTaskDuration(task.id, minutes)
-            }
-            onMove={step => editing.moveTask(index, index + step)}
-            onReturnKey={() => editing.handleReturnKey(index)}
-            onRemove={() => editing.removeTask(task.id)}
+            isDragged={index === reorder.draggedIndex}
+            translateY={reorder.getTranslateY(index)}
+            listRef={listRef}
+            inputsByTaskId={inputsByTaskId}
           />
         ))}
         <TaskListFooter

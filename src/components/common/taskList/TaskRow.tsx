@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { memo, type RefObject } from 'react';
 import { Animated, View, type TextInput } from 'react-native';
 import { TASK_DURATION_LIMIT } from '../../../core/input/limits';
 import { formatDurationMin } from '../../../core/time/durationFormat';
@@ -22,7 +22,8 @@ import {
 } from '../../ui';
 import { faXmark } from '../../ui/icons';
 import { ReorderHandle } from './ReorderHandle';
-import type { RowDrag } from './useDragReorder';
+import type { DragReorder } from './useDragReorder';
+import type { TaskListEditing } from './useTaskListEditing';
 
 const DURATION_PRESETS_MIN = [2, 5, 10, 15, 20, 30, 45, 60];
 
@@ -33,42 +34,41 @@ interface TaskRowProps {
   suggestedMin: number | null;
   errorMessage: string | undefined;
   shouldAutoFocus: boolean;
-  drag: RowDrag;
-  inputRef: Ref<TextInput>;
-  onNameChange(name: string): void;
-  onDurationChange(durationMin: number): void;
-  onMove(step: -1 | 1): void;
-  onReturnKey(): void;
-  onRemove(): void;
+  isDragged: boolean;
+  translateY: Animated.Value | number;
+  /** A ref, so that a keystroke in another field does not re-render this row. */
+  listRef: RefObject<TaskListEditing & DragReorder>;
+  inputsByTaskId: Map<string, TextInput | null>;
 }
 
-export function TaskRow({
-  task,
-  index,
-  suggestedMin,
-  drag,
-  ...props
-}: TaskRowProps) {
+export const TaskRow = memo((props: TaskRowProps) => {
+  const { task, index, suggestedMin, listRef } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const taskName = task.name.trim() || `Task ${index + 1}`;
   return (
     <Animated.View
-      onLayout={drag.onLayout}
+      onLayout={event =>
+        listRef.current.setRowHeight(task.id, event.nativeEvent.layout.height)
+      }
       style={[
-        drag.isDragged && styles.dragged,
-        { transform: [{ translateY: drag.translateY }] },
+        props.isDragged && styles.dragged,
+        { transform: [{ translateY: props.translateY }] },
       ]}
     >
       <Row canWrap justify="flex-end" style={isLargeText && styles.largeRow}>
         <ReorderHandle
           taskName={taskName}
           positionText={`${index + 1} of ${props.taskCount}`}
-          dragCallbacks={drag}
-          onMove={props.onMove}
+          onDragStart={() => listRef.current.startDrag(index)}
+          onDragMove={offsetY => listRef.current.moveDrag(index, offsetY)}
+          onDragEnd={offsetY => listRef.current.endDrag(index, offsetY)}
+          onMove={step => listRef.current.moveTask(index, index + step)}
         />
         <AppTextInput
-          ref={props.inputRef}
+          ref={input => {
+            props.inputsByTaskId.set(task.id, input);
+          }}
           label={`Task ${index + 1} name`}
           placeholder="Task name"
           multiline
@@ -76,8 +76,8 @@ export function TaskRow({
           autoFocus={props.shouldAutoFocus}
           returnKeyType="next"
           submitBehavior="submit"
-          onChangeText={props.onNameChange}
-          onSubmitEditing={props.onReturnKey}
+          onChangeText={name => listRef.current.renameTask(task.id, name)}
+          onSubmitEditing={() => listRef.current.handleReturnKey(index)}
           style={[styles.input, isLargeText && styles.largeInput]}
         />
         <MinutesField
@@ -86,13 +86,15 @@ export function TaskRow({
           minutes={task.durationMin}
           limit={TASK_DURATION_LIMIT}
           presetsMin={DURATION_PRESETS_MIN}
-          onChange={props.onDurationChange}
+          onChange={minutes =>
+            listRef.current.setTaskDuration(task.id, minutes)
+          }
         />
         <IconButton
           icon={faXmark}
           iconSize={15}
           label={`Remove ${taskName}`}
-          onPress={props.onRemove}
+          onPress={() => listRef.current.removeTask(task.id)}
         />
       </Row>
       <View style={styles.details}>
@@ -104,7 +106,9 @@ export function TaskRow({
             <TextButton
               label={`Use ${suggestedMin}`}
               accessibilityHint={`Sets the minutes for ${taskName}`}
-              onPress={() => props.onDurationChange(suggestedMin)}
+              onPress={() =>
+                listRef.current.setTaskDuration(task.id, suggestedMin)
+              }
             />
           </Row>
         )}
@@ -113,7 +117,7 @@ export function TaskRow({
       </View>
     </Animated.View>
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   dragged: {

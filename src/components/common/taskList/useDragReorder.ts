@@ -1,6 +1,5 @@
 import { useContext, useRef, useState } from 'react';
-import { Animated, type LayoutChangeEvent } from 'react-native';
-import type { VerticalDragCallbacks } from '../../ui';
+import { Animated } from 'react-native';
 import { ScrollLockContext } from '../ScreenScrollView';
 import {
   getDropIndex,
@@ -8,19 +7,14 @@ import {
   type DragPosition,
 } from './dragGeometry';
 
-export interface RowDrag extends VerticalDragCallbacks {
-  isDragged: boolean;
-  translateY: Animated.Value | number;
-  onLayout(event: LayoutChangeEvent): void;
-}
-
 interface DragReorderOptions {
   rowIds: string[];
   onDragStart(): void;
   onReorder(fromIndex: number, toIndex: number): void;
 }
 
-/** Returns a function that gives the drag state and callbacks of the row at an index. */
+export type DragReorder = ReturnType<typeof useDragReorder>;
+
 export function useDragReorder({
   rowIds,
   onDragStart,
@@ -37,40 +31,50 @@ export function useDragReorder({
     return rowIds.map(id => heightsByIdRef.current.get(id) ?? 0);
   }
 
-  return function getRowDrag(index: number): RowDrag {
-    const isDragged = drag?.fromIndex === index;
-    const shiftY = drag ? getShiftDirection(index, drag) * drag.rowHeight : 0;
-    return {
-      isDragged,
-      translateY: isDragged ? dragOffsetY : shiftY,
-      onLayout(event) {
-        heightsByIdRef.current.set(
-          rowIds[index],
-          event.nativeEvent.layout.height,
-        );
-      },
-      onDragStart() {
-        setDrag({
-          fromIndex: index,
-          toIndex: index,
-          rowHeight: getRowHeights()[index],
-        });
-        setScrollLocked(true);
-        onDragStart();
-      },
-      onDragMove(offsetY) {
-        dragOffsetY.setValue(offsetY);
-        const toIndex = getDropIndex(getRowHeights(), index, offsetY);
-        if (drag && toIndex !== drag.toIndex) {
-          setDrag({ ...drag, toIndex });
-        }
-      },
-      onDragEnd(offsetY) {
-        dragOffsetY.setValue(0);
-        setDrag(null);
-        setScrollLocked(false);
-        onReorder(index, getDropIndex(getRowHeights(), index, offsetY));
-      },
-    };
+  function setRowHeight(rowId: string, height: number) {
+    heightsByIdRef.current.set(rowId, height);
+  }
+
+  function getTranslateY(index: number): Animated.Value | number {
+    if (!drag) {
+      return 0;
+    }
+    return index === drag.fromIndex
+      ? dragOffsetY
+      : getShiftDirection(index, drag) * drag.rowHeight;
+  }
+
+  function startDrag(index: number) {
+    setDrag({
+      fromIndex: index,
+      toIndex: index,
+      rowHeight: getRowHeights()[index],
+    });
+    setScrollLocked(true);
+    onDragStart();
+  }
+
+  function moveDrag(index: number, offsetY: number) {
+    dragOffsetY.setValue(offsetY);
+    const toIndex = getDropIndex(getRowHeights(), index, offsetY);
+    if (drag && toIndex !== drag.toIndex) {
+      setDrag({ ...drag, toIndex });
+    }
+  }
+
+  function endDrag(index: number, offsetY: number) {
+    dragOffsetY.setValue(0);
+    setDrag(null);
+    setScrollLocked(false);
+    onReorder(index, getDropIndex(getRowHeights(), index, offsetY));
+  }
+
+  return {
+    draggedIndex: drag?.fromIndex,
+    getTranslateY,
+    setRowHeight,
+    startDrag,
+    moveDrag,
+    endDrag,
   };
 }

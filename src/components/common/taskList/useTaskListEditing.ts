@@ -13,6 +13,8 @@ function isUnnamed(task: TaskDraft): boolean {
   return task.name.trim() === '';
 }
 
+export type TaskListEditing = ReturnType<typeof useTaskListEditing>;
+
 export function useTaskListEditing(
   tasks: TaskDraft[],
   history: TaskHistory,

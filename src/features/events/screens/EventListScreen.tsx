@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { useStoreValue } from '../../../contexts';
 import { createBlankDraft } from '../../../core/drafts/createEventDraft';
 import { useLocalClock, useOpenEventEditor } from '../../../hooks';
@@ -21,7 +21,8 @@ export function EventListScreen({ navigation }: ScreenProps<'EventList'>) {
     [navigation],
   );
 
-  return (
+  // Home stays mounted below every screen, and a tap there must not wait for it.
+  return useDeferredValue(
     <EventListScreenView
       openEvents={openEvents}
       pastEvents={pastEvents}
@@ -32,6 +33,6 @@ export function EventListScreen({ navigation }: ScreenProps<'EventList'>) {
       onStartRun={startRun}
       onCreateEvent={() => openEventEditor(createBlankDraft)}
       onOpenScreen={routeName => navigation.navigate(routeName)}
-    />
+    />,
   );
 }
