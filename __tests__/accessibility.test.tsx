@@ -5,6 +5,11 @@ import { WORK_SERIES } from '../dev/fixtures/samples';
 import { parseTime } from '../dev/fixtures/time';
 import { renderApp } from '../dev/testing/renderApp';
 import {
+  getHeading,
+  getTextContent,
+  queryButton,
+} from '../dev/testing/screenQueries';
+import {
   advanceTime,
   openNextEventEditor,
   pressButton,
@@ -12,11 +17,6 @@ import {
   setClockTime,
   typeText,
 } from '../dev/testing/userActions';
-import {
-  getHeading,
-  getTextContent,
-  queryButton,
-} from '../dev/testing/screenQueries';
 
 function renderRun(timeText, seed) {
   return renderApp({

@@ -3,17 +3,17 @@ import { buildEvent, runEvent } from '../dev/fixtures/builders';
 import { parseTime } from '../dev/fixtures/time';
 import { relaunchApp, renderApp } from '../dev/testing/renderApp';
 import {
-  advanceTime,
-  openNextEventEditor,
-  pressButton,
-  typeText,
-} from '../dev/testing/userActions';
-import {
   getButton,
   getCountdownText,
   getHeading,
   queryHeading,
 } from '../dev/testing/screenQueries';
+import {
+  advanceTime,
+  openNextEventEditor,
+  pressButton,
+  typeText,
+} from '../dev/testing/userActions';
 
 describe('loading', () => {
   function renderWithReadMode(mode) {

@@ -4,6 +4,13 @@ import { buildEvent, buildRoutine, runEvent } from '../dev/fixtures/builders';
 import { parseTime } from '../dev/fixtures/time';
 import { renderApp } from '../dev/testing/renderApp';
 import {
+  getButton,
+  getHeading,
+  listHostAncestors,
+  queryButton,
+  queryHeading,
+} from '../dev/testing/screenQueries';
+import {
   advanceTime,
   openNextEventEditor,
   pressButton,
@@ -11,13 +18,6 @@ import {
   setClockTime,
   typeText,
 } from '../dev/testing/userActions';
-import {
-  getButton,
-  getHeading,
-  listHostAncestors,
-  queryButton,
-  queryHeading,
-} from '../dev/testing/screenQueries';
 
 function renderRun(timeText, actualDurationsMin = []) {
   return renderApp({

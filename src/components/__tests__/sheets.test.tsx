@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { getButton, queryButton } from '../../../dev/testing/screenQueries';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { getButton, queryButton } from '../../../dev/testing/screenQueries';
 import {
   advanceTime,
   enterMinutes,

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { buildEvent, buildShowerHistory } from '../../../dev/fixtures/builders';
+import { GYM_EVENT, LARGEST_EVENT } from '../../../dev/fixtures/samples';
+import { renderApp } from '../../../dev/testing/renderApp';
 import {
   getButton,
   listHostAncestors,
   queryButton,
 } from '../../../dev/testing/screenQueries';
-import { buildEvent, buildShowerHistory } from '../../../dev/fixtures/builders';
-import { GYM_EVENT, LARGEST_EVENT } from '../../../dev/fixtures/samples';
-import { renderApp } from '../../../dev/testing/renderApp';
 import {
   enterMinutes,
   openNextEventEditor,

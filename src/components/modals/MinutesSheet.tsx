@@ -18,8 +18,8 @@ import {
   AppTextInput,
   Column,
   FieldMessage,
-  NUMERIC_INPUT_PROPS,
   IconButton,
+  NUMERIC_INPUT_PROPS,
   Row,
   ValueChip,
 } from '../ui';

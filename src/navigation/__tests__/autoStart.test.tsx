@@ -1,11 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import {
-  getButton,
-  getCountdownText,
-  getHeading,
-  queryButton,
-} from '../../../dev/testing/screenQueries';
-import {
   buildEvent,
   buildTasks,
   runEvent,
@@ -13,6 +7,12 @@ import {
 import { GYM_EVENT } from '../../../dev/fixtures/samples';
 import { parseTime } from '../../../dev/fixtures/time';
 import { relaunchApp, renderApp } from '../../../dev/testing/renderApp';
+import {
+  getButton,
+  getCountdownText,
+  getHeading,
+  queryButton,
+} from '../../../dev/testing/screenQueries';
 import {
   advanceTime,
   enterArrivalTime,

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { buildEvent, runEvent } from '../../../dev/fixtures/builders';
+import { GYM_EVENT, WORK_SERIES } from '../../../dev/fixtures/samples';
+import { parseTime } from '../../../dev/fixtures/time';
+import { renderApp } from '../../../dev/testing/renderApp';
 import {
   getButton,
   getCountdownText,
   getHeading,
   queryHeading,
 } from '../../../dev/testing/screenQueries';
-import { buildEvent, runEvent } from '../../../dev/fixtures/builders';
-import { GYM_EVENT, WORK_SERIES } from '../../../dev/fixtures/samples';
-import { parseTime } from '../../../dev/fixtures/time';
-import { renderApp } from '../../../dev/testing/renderApp';
 import {
   pressButton,
   runAndRender,

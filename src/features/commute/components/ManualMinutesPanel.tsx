@@ -8,8 +8,8 @@ import {
 import {
   AppTextInput,
   FieldMessage,
-  NUMERIC_INPUT_PROPS,
   ListRow,
+  NUMERIC_INPUT_PROPS,
   RowPanel,
 } from '../../../components/ui';
 import type { CommuteMinutes } from '../hooks/useCommuteMinutes';

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import {
-  getButton,
-  getHeading,
-  getVisibleText,
-} from '../../../../dev/testing/screenQueries';
-import {
   buildEvent,
   buildPlannedEvents,
 } from '../../../../dev/fixtures/builders';
 import { GYM_EVENT } from '../../../../dev/fixtures/samples';
 import { parseTime } from '../../../../dev/fixtures/time';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import {
+  getButton,
+  getHeading,
+  getVisibleText,
+} from '../../../../dev/testing/screenQueries';
 import {
   enterArrivalTime,
   enterMinutes,

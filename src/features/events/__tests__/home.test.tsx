@@ -1,12 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import {
-  getButton,
-  getCountdownText,
-  getHeading,
-  getVisibleText,
-  queryButton,
-} from '../../../../dev/testing/screenQueries';
-import {
   buildEvent,
   buildPlannedEvents,
   buildRoutine,
@@ -15,6 +8,13 @@ import {
 import { GYM_EVENT, PAST_EVENTS } from '../../../../dev/fixtures/samples';
 import { parseTime } from '../../../../dev/fixtures/time';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import {
+  getButton,
+  getCountdownText,
+  getHeading,
+  getVisibleText,
+  queryButton,
+} from '../../../../dev/testing/screenQueries';
 import {
   pressButton,
   runAndRender,

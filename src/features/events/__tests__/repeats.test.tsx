@@ -1,4 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
+import { WORK_SERIES } from '../../../../dev/fixtures/samples';
+import { parseTime } from '../../../../dev/fixtures/time';
+import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   getButton,
   getHeading,
@@ -6,10 +10,6 @@ import {
   queryButton,
   queryHeading,
 } from '../../../../dev/testing/screenQueries';
-import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
-import { WORK_SERIES } from '../../../../dev/fixtures/samples';
-import { parseTime } from '../../../../dev/fixtures/time';
-import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   openNextEventEditor,
   pressButton,

@@ -1,4 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
+import { GYM_EVENT, PAST_EVENTS } from '../../../../dev/fixtures/samples';
+import { parseTime } from '../../../../dev/fixtures/time';
+import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   getButton,
   getCountdownText,
@@ -6,10 +10,6 @@ import {
   getVisibleText,
   queryButton,
 } from '../../../../dev/testing/screenQueries';
-import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
-import { GYM_EVENT, PAST_EVENTS } from '../../../../dev/fixtures/samples';
-import { parseTime } from '../../../../dev/fixtures/time';
-import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   enterMinutes,
   pressButton,

@@ -1,4 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
+import { parseTime } from '../../../../dev/fixtures/time';
+import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   getButton,
   getCountdownText,
@@ -6,9 +9,6 @@ import {
   getTextContent,
   queryButton,
 } from '../../../../dev/testing/screenQueries';
-import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
-import { parseTime } from '../../../../dev/fixtures/time';
-import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   advanceTime,
   pressButton,

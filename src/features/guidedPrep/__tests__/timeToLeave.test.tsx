@@ -1,11 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import {
-  getButton,
-  getHeading,
-  getVisibleText,
-  queryButton,
-} from '../../../../dev/testing/screenQueries';
-import {
   buildEvent,
   buildRoutine,
   buildShowerHistory,
@@ -14,6 +8,12 @@ import {
 import { WORK_SERIES } from '../../../../dev/fixtures/samples';
 import { parseTime } from '../../../../dev/fixtures/time';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import {
+  getButton,
+  getHeading,
+  getVisibleText,
+  queryButton,
+} from '../../../../dev/testing/screenQueries';
 import {
   advanceTime,
   pressButton,
