@@ -1,11 +1,12 @@
+// Groups use gitignore syntax: '**/theme' matches the directory's index and its
+// files, whereas '**/theme/**' would not match the index.
 const DEV_IMPORTS = {
-  group: ['**/dev/**'],
+  group: ['**/dev'],
   message: 'Production code must not import dev/.',
 };
 const ADAPTER_IMPORTS = {
   group: [
     '**/adapters',
-    '**/adapters/**',
     '@notifee/*',
     '@react-native-async-storage/*',
     '@react-native-community/geolocation',
@@ -17,19 +18,22 @@ const UI_IMPORTS = {
   group: [
     'react',
     'react-native',
-    '**/components/**',
-    '**/contexts/**',
-    '**/hooks/**',
-    '**/theme/**',
+    'react-native-*',
+    '@react-navigation/*',
+    '**/components',
+    '**/contexts',
+    '**/hooks',
+    '**/navigation',
+    '**/theme',
   ],
   message: 'This layer must not depend on React or React Native.',
 };
 const STORE_IMPORTS = {
-  group: ['**/store/**', '**/contexts/**'],
+  group: ['**/store', '**/contexts', '**/hooks'],
   message: 'This layer receives state through parameters or props.',
 };
 const FEATURE_IMPORTS = {
-  group: ['**/features/**'],
+  group: ['**/features'],
   message: 'Only src/navigation imports features.',
 };
 const BARREL_IMPORTS = ['@fortawesome/free-solid-svg-icons', 'date-fns'].map(
