@@ -58,7 +58,6 @@ export function SchedulePreview({
 
   return (
     <View>
-      {' '}
       <FieldMessage
         color="amber"
         message={
