@@ -36,7 +36,8 @@ export function createBrowserServices(): FakeServices {
   );
 
   mirrorToLocalStorage(storage);
-  // A phone remembers these two outside the app's storage.
+  // A device persists the subscription and the notification permission outside
+  // the app's storage, so both are inferred from the stored records.
   billing.setPro(
     parseRecord(entitlementSchema, storage.items.get(ENTITLEMENT_KEY) ?? '')
       ?.isPro ?? false,

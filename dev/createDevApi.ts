@@ -25,7 +25,7 @@ interface EventInput {
   repeatWeekdays?: Weekday[];
 }
 
-export type DevApi = ReturnType<typeof createDevApi>;
+type DevApi = ReturnType<typeof createDevApi>;
 
 declare global {
   interface Window {

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import {
   clickButton,
-  getVisibleText,
+  locateVisibleText,
   openApp,
   saveEvent,
   setClockTime,
@@ -22,7 +22,7 @@ test('a new user plans a morning and is counted through it to the door', async (
   await page.keyboard.type('Shower\nGet dressed\nPack bag', { delay: 20 });
   await clickButton(page, 'Save');
   await clickButton(page, '20 min');
-  await expect(getVisibleText(page, '08:40')).toBeVisible();
+  await expect(locateVisibleText(page, '08:40')).toBeVisible();
 
   await setClockTime(page, '08:00');
   for (const [taskName, doneTimeText] of [
@@ -30,16 +30,16 @@ test('a new user plans a morning and is counted through it to the door', async (
     ['Get dressed', '08:25'],
     ['Pack bag', '08:34'],
   ]) {
-    await expect(getVisibleText(page, taskName)).toBeVisible();
+    await expect(locateVisibleText(page, taskName)).toBeVisible();
     await page.getByTestId('task-countdown').waitFor();
     await setClockTime(page, doneTimeText);
     await clickButton(page, 'Done');
   }
 
-  await expect(getVisibleText(page, 'Time to leave')).toBeVisible();
+  await expect(locateVisibleText(page, 'Time to leave')).toBeVisible();
   await clickButton(page, "I'm leaving");
   await expect(
-    getVisibleText(page, 'Today · ready with 6 min to spare'),
+    locateVisibleText(page, 'Today · ready with 6 min to spare'),
   ).toBeVisible();
 });
 
@@ -48,7 +48,7 @@ test('an event and its reminders survive a reload', async ({ page }) => {
 
   await page.reload();
 
-  await expect(getVisibleText(page, 'Next start · Work')).toBeVisible();
+  await expect(locateVisibleText(page, 'Next start · Work')).toBeVisible();
   const notifications = await page.evaluate(() =>
     window.doorbyDev.getPendingNotifications(),
   );

@@ -1,5 +1,10 @@
 import { expect, test } from '@playwright/test';
-import { clickButton, getVisibleText, openApp, saveEvent } from './appPage.mjs';
+import {
+  clickButton,
+  locateVisibleText,
+  openApp,
+  saveEvent,
+} from './appPage.mjs';
 
 const ALL_SCENARIOS_TIMEOUT_MS = 20 * 60_000;
 
@@ -11,7 +16,7 @@ test.describe('in a US browser', () => {
 
     await saveEvent(page);
 
-    await expect(getVisibleText(page, 'Leave 3:40 AM')).toBeVisible();
+    await expect(locateVisibleText(page, 'Leave 3:40 AM')).toBeVisible();
   });
 });
 
@@ -24,7 +29,7 @@ test.describe('in a wide window', () => {
 
     await clickButton(page, 'Jump 1 h');
 
-    await expect(getVisibleText(page, 'Task 1 of 3')).toBeVisible();
+    await expect(locateVisibleText(page, 'Task 1 of 3')).toBeVisible();
   });
 });
 

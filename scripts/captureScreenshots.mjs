@@ -3,7 +3,7 @@ import { launchChromium } from './chromium.mjs';
 import { serveProductionBuild } from './serveProductionBuild.mjs';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const ANIMATION_TIMEOUT_MS = 500;
+const ANIMATION_DELAY_MS = 500;
 
 const REGULAR_PHONE = {
   viewport: { width: 390, height: 844 },
@@ -48,7 +48,7 @@ async function captureVariant(browser, baseUrl, variant, scenarioPattern) {
     await page.waitForSelector('body[data-ready]').catch(cause => {
       throw new Error(`scenario="${scenarioName}" did not finish`, { cause });
     });
-    await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+    await page.waitForTimeout(ANIMATION_DELAY_MS);
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${name}/${scenarioName}.png`,
     });

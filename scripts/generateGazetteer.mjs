@@ -73,7 +73,10 @@ function isIncludedCity({ featureCode, population }) {
 function readCities() {
   return geoNamesCities
     .filter(isIncludedCity)
-    .sort((a, b) => b.population - a.population || a.cityId - b.cityId)
+    .sort(
+      (first, second) =>
+        second.population - first.population || first.cityId - second.cityId,
+    )
     .map(city => ({
       // The label already ends in "District of Columbia, United States".
       name: city.name.replace(', D.C.', ''),
@@ -194,7 +197,7 @@ function appendNearbyCity(city, regionCities) {
   const [nearbyCity] = regionCities
     .filter(other => !other.isDistrict)
     .filter(other => getNameKey(other.name) !== getNameKey(city.name))
-    .sort((a, b) => getScore(b) - getScore(a));
+    .sort((first, second) => getScore(second) - getScore(first));
   return {
     ...city,
     name: `${city.name} (${nearbyCity.name})`,

@@ -7,7 +7,7 @@ import {
   WORK_SERIES,
 } from '../fixtures/samples';
 import { parseTime } from '../fixtures/time';
-import { pressControls, waitMs, type Scenario } from './steps';
+import { pressControls, type Scenario } from './steps';
 
 const events = [WORK_SERIES, GYM_EVENT, ...PAST_EVENTS];
 
@@ -73,20 +73,4 @@ export const homeScenarios: Record<string, Scenario> = {
     configureServices: ({ storage }) =>
       storage.items.set('event:damaged', '{"id":'),
   },
-  'app-loading': {
-    configureServices: ({ storage }) => storage.readGate.setMode('hang'),
-  },
-  'app-load-failed': {
-    configureServices: ({ storage }) => storage.readGate.setMode('fail'),
-  },
-  'app-time-to-start': {
-    events,
-    steps: [
-      pressControls('Templates'),
-      waitMs(50),
-      ({ clock }) => clock.setCurrentTime(parseTime('08:00')),
-    ],
-  },
-  templates: { steps: [pressControls('Use a template')] },
-  'templates-pro': { isPro: true, steps: [pressControls('Use a template')] },
 };

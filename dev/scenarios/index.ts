@@ -1,3 +1,5 @@
+import { appScenarios } from './appScenarios';
+import { calendarScenarios } from './calendarScenarios';
 import { commuteScenarios } from './commuteScenarios';
 import { editorScenarios } from './editorScenarios';
 import { guidedPrepScenarios } from './guidedPrepScenarios';
@@ -6,10 +8,13 @@ import { paywallScenarios } from './paywallScenarios';
 import { routineScenarios } from './routineScenarios';
 import { settingsScenarios } from './settingsScenarios';
 import type { Scenario } from './steps';
+import { templateScenarios } from './templateScenarios';
 import { timelineScenarios } from './timelineScenarios';
 
 const SCENARIOS: Record<string, Scenario | undefined> = {
   ...homeScenarios,
+  ...appScenarios,
+  ...templateScenarios,
   ...editorScenarios,
   ...commuteScenarios,
   ...timelineScenarios,
@@ -17,6 +22,7 @@ const SCENARIOS: Record<string, Scenario | undefined> = {
   ...routineScenarios,
   ...paywallScenarios,
   ...settingsScenarios,
+  ...calendarScenarios,
 };
 
 export function getScenarioNames(): string[] {

@@ -1,15 +1,12 @@
 import { buildEvent } from '../fixtures/builders';
 import { buildCalendarWeek } from '../fixtures/samples';
 import { parseTime } from '../fixtures/time';
-import { pressControls, waitUntilVisible, type Scenario } from './steps';
-
-const calendarItems = buildCalendarWeek(parseTime('00:00'));
-const importSteps = [pressControls('Import from calendar')];
+import { pressControls, type Scenario } from './steps';
 
 function openProSettings(...controlNames: string[]): Scenario {
   return {
     events: [buildEvent()],
-    calendarItems,
+    calendarItems: buildCalendarWeek(parseTime('00:00')),
     steps: [pressControls('Settings', ...controlNames)],
   };
 }
@@ -31,32 +28,4 @@ export const settingsScenarios: Record<string, Scenario> = {
   'settings-delete-all': openProSettings('Delete all data'),
   privacy: openProSettings('Privacy and credits'),
   terms: openProSettings('Terms'),
-  calendar: { calendarItems, steps: importSteps },
-  'calendar-imported': {
-    calendarItems,
-    steps: [
-      ...importSteps,
-      pressControls('Dentist', 'Add Teeth', 'Save', '20 min'),
-      waitUntilVisible('Start now'),
-      pressControls('Back'),
-    ],
-  },
-  'calendar-empty': { calendarItems: [], steps: importSteps },
-  'calendar-loading': {
-    calendarItems,
-    configureServices: ({ calendarReader }) =>
-      calendarReader.gate.setMode('hang'),
-    steps: importSteps,
-  },
-  'calendar-read-failed': {
-    calendarItems,
-    configureServices: ({ calendarReader }) =>
-      calendarReader.gate.setMode('fail'),
-    steps: importSteps,
-  },
-  'calendar-removed': {
-    calendarItems,
-    settings: { calendarId: 'deleted' },
-    steps: importSteps,
-  },
 };

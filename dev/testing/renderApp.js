@@ -4,7 +4,7 @@ import { App } from '../../App';
 import { createSeededServices } from '../fixtures/seedServices';
 import { flushPromises, launchStoreOn } from './launchStore';
 
-export const SAFE_AREA_METRICS = {
+const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };

@@ -3,7 +3,7 @@ import { findPlacesByName } from '../data/gazetteer';
 import type { Geocoder } from '../services/Geocoder';
 
 // Beyond this distance a name such as "University" more likely means something
-// local that only deviceGeocoder knows.
+// local that only deviceGeocoder can resolve.
 const NEARBY_RADIUS_KM = 100;
 
 export function createGazetteerGeocoder(deviceGeocoder: Geocoder): Geocoder {

@@ -4,8 +4,8 @@ import { useConfirmation } from '../contexts';
 import { useAppNavigation } from './useAppNavigation';
 
 /**
- * Asks before any navigation removes a screen that hasChanges. Returns a function
- * that turns the question off, to be called after a successful save.
+ * While hasChanges, requests confirmation before navigation removes the screen.
+ * Returns a function that disables the confirmation after a successful save.
  */
 export function useDiscardConfirmation(hasChanges: boolean): () => void {
   const navigation = useAppNavigation();

@@ -10,12 +10,12 @@ export interface FormRefs {
   taskListRef: RefObject<TaskListEditorHandle | null>;
 }
 
-/** For a form whose fallible fields are at the top, followed by a task list. */
+/** For a form whose validated fields are at the top, followed by a task list. */
 export function useFormErrorFocus() {
   const scrollViewRef = useRef<ScreenScrollViewHandle>(null);
   const taskListRef = useRef<TaskListEditorHandle>(null);
 
-  function revealFirstError({
+  function scrollToFirstError({
     tasks,
     ...fieldErrors
   }: {
@@ -29,5 +29,5 @@ export function useFormErrorFocus() {
     }
   }
 
-  return { formRefs: { scrollViewRef, taskListRef }, revealFirstError };
+  return { formRefs: { scrollViewRef, taskListRef }, scrollToFirstError };
 }

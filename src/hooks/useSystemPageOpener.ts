@@ -1,6 +1,6 @@
 import { useToast } from '../contexts';
 
-/** Returns a function that awaits the opening of a system page and reports a failure. */
+/** Returns a function that calls openPage and shows a toast if it rejects. */
 export function useSystemPageOpener() {
   const showToast = useToast();
   return function openSystemPage(openPage: () => Promise<void>) {

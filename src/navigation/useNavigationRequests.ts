@@ -12,7 +12,7 @@ import {
 import type { RouteParams } from './types';
 
 /**
- * Carries out the store's navigation requests. onStartDeferred receives an event
+ * Executes the store's navigation requests. onStartDeferred receives an event
  * that started while the user was on a screen that must not be interrupted.
  */
 export function useNavigationRequests(

@@ -23,7 +23,7 @@ export function commitEvents(
 export function commitOpenEventChange(
   context: ActionContext,
   changedEvent: PrepEvent,
-  undoSnapshot?: UndoSnapshot | null,
+  undoSnapshot?: UndoSnapshot,
 ): void {
   const { timeZone } = context.getState().timeLocale;
   const now = context.getCurrentTime();

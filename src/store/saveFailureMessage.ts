@@ -1,3 +1,3 @@
-/** What the user is told when a save resolves to "writeFailed". */
+/** The user-facing message for a save that resolves to "writeFailed". */
 export const SAVE_FAILURE_MESSAGE =
   "Couldn't save. Check that your phone has free space, then try again.";

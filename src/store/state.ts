@@ -23,7 +23,7 @@ export interface PersistedState extends EventCollection {
   unreadableKeys: string[];
 }
 
-export interface NotificationAccess {
+interface NotificationAccess {
   permissionStatus: NotificationPermissionStatus;
   hasExactAlarms: boolean;
 }
@@ -60,7 +60,7 @@ export interface StoreState extends PersistedState {
   reconciledAt: number;
   timeLocale: TimeLocale;
   isPro: boolean;
-  /** Null until the notifier has answered. */
+  /** Null until it has been read from the notifier. */
   notificationAccess: NotificationAccess | null;
   calendar: CalendarState;
   undoSnapshot: UndoSnapshot | null;

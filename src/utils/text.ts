@@ -53,3 +53,7 @@ export function normalizeNumericInput(text: string): string {
   const compatibleText = normalizeName(text).normalize('NFKC').toLowerCase();
   return Array.from(compatibleText, toAsciiDigit).join('');
 }
+
+export function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}

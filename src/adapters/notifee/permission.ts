@@ -2,6 +2,7 @@ import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import type { NotificationPermissionStatus } from '../../services/Notifier';
+import { ignoreError } from '../../utils/ignoreError';
 import { readSystemSettings } from './systemSettings';
 
 const HAS_REQUESTED_KEY = 'device:hasRequestedNotifications';
@@ -34,7 +35,7 @@ export async function requestPermission(
   if (Platform.OS === 'android') {
     // Written first, because closing the dialog triggers a status check. A
     // failed write only causes another request later.
-    await storage.setItem(HAS_REQUESTED_KEY, 'true').catch(() => {});
+    await storage.setItem(HAS_REQUESTED_KEY, 'true').catch(ignoreError);
   }
   await notifee.requestPermission();
   const { canShowReminders } = await readSystemSettings();

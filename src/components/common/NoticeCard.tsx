@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADII, SPACING, TONE_COLORS, useColors, type Tone } from '../../theme';
 import { AppIcon, AppText, Column, Row, type IconDefinition } from '../ui';
 
-export interface NoticeCardProps {
+interface NoticeCardProps {
   icon: IconDefinition;
   tone: Tone;
   title: string;

@@ -14,7 +14,7 @@ const SCHEDULE_COLORS = {
   },
 } as const satisfies Record<string, Record<string, ColorName>>;
 
-export interface BarSegment {
+interface BarSegment {
   durationMin: number;
   color: ColorName;
   /** The part of the segment, in 0..1, that is filled with the text colour. */

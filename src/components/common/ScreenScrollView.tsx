@@ -25,7 +25,7 @@ interface ScreenScrollViewProps {
 }
 
 /** Scrolls the focused input back into view after the keyboard shrank scrollView. */
-function revealFocusedInput(
+function scrollToFocusedInput(
   scrollView: ScrollView | null,
   scrollY: number,
 ): void {
@@ -59,7 +59,7 @@ export function ScreenScrollView({
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       if (hasFocusRef.current) {
-        revealFocusedInput(scrollViewRef.current, scrollYRef.current);
+        scrollToFocusedInput(scrollViewRef.current, scrollYRef.current);
       }
     });
     return () => subscription.remove();

@@ -8,7 +8,7 @@ interface StatusMessageProps {
   tone?: Tone;
   title: string;
   message: string;
-  /** The actions that lead on from this state. */
+  /** Action buttons, rendered below message. */
   children?: ReactNode;
 }
 

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { getWeekday, toUtcDate } from '../../core/time/localTime';
+import { buildMonthGrid, getMonthStart } from '../../core/time/monthGrid';
 import {
-  buildMonthGrid,
   formatMonth,
   formatSpokenDate,
-  getMonthStart,
-} from '../../core/time/monthGrid';
-import { WEEKDAY_NAMES } from '../../core/time/timeFormat';
+  WEEKDAY_NAMES,
+} from '../../core/time/timeFormat';
 import type { LocalDate, Weekday } from '../../core/types';
 import { createStylesHook, RADII, SIZES, SPACING } from '../../theme';
 import { AppPressable, AppText, IconButton, Row } from '../ui';

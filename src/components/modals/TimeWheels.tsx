@@ -1,10 +1,9 @@
+import { padTwoDigits } from '../../utils/text';
 import { Row } from '../ui';
 import { ValueWheel } from './ValueWheel';
 
 function listPaddedNumbers(count: number): string[] {
-  return Array.from({ length: count }, (_, index) =>
-    String(index).padStart(2, '0'),
-  );
+  return Array.from({ length: count }, (_, index) => padTwoDigits(index));
 }
 
 const HOUR_TEXTS_24 = listPaddedNumbers(24);

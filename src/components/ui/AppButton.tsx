@@ -29,7 +29,7 @@ const TEXT_VARIANTS_BY_SIZE = {
   large: 'subheading',
 } as const satisfies Record<string, TextVariant>;
 
-export interface AppButtonProps extends AppPressableProps {
+interface AppButtonProps extends AppPressableProps {
   label: string;
   onPress(): void;
   icon?: IconDefinition;

@@ -4,7 +4,7 @@ import { AppText, type AppTextProps } from './AppText';
 const DIGITS_PATTERN = /(\d+:\d\d)/;
 const MIN_AFFIX_FONT_SIZE = 12;
 
-/** Sets the day and the AM or PM of a formatted time smaller than its digits. */
+/** Renders the day and the AM or PM of text in a smaller font than its digits. */
 export function ClockTimeText({
   text,
   ...textProps

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldMessage } from './FieldMessage';
 
-export interface LabeledInputProps extends AppTextInputProps {
+interface LabeledInputProps extends AppTextInputProps {
   errorMessage?: string;
 }
 

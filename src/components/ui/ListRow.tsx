@@ -8,7 +8,7 @@ import { faChevronRight } from './icons';
 
 interface ListRowProps extends Pick<
   AppPressableProps,
-  'onPress' | 'role' | 'aria-checked' | 'aria-label'
+  'onPress' | 'role' | 'aria-checked'
 > {
   title: string;
   subtitle?: string | null;

@@ -143,7 +143,7 @@ export function applyEventDraft(
   if (storedEvent?.status !== 'active') {
     return event;
   }
-  // An event that started by itself during the edit has no progress to keep.
+  // An event that started automatically during the edit has no progress to keep.
   const isPostponed = storedEvent.isUnattended && event.startAt > now;
   return isPostponed ? event : copyRunProgress(event, storedEvent.tasks, now);
 }

@@ -14,7 +14,7 @@ import type {
 } from '../types';
 
 /** The fields that a draft and its event hold unchanged. */
-export type CopiedEventFields = Pick<
+type CopiedEventFields = Pick<
   PrepEvent,
   | 'id'
   | 'bufferMin'

@@ -8,7 +8,7 @@ import {
 } from './recurrence';
 import { getExpiresAt, markEventMissed, setEventStatus } from './status';
 
-export interface ReconcileOptions {
+interface ReconcileOptions {
   now: number;
   timeZone: TimeZone;
   /** Only an event with autoStartAfter < startAt <= now starts automatically. */

@@ -13,7 +13,7 @@ import { createPendingTask } from './tasks';
 const PROJECTION_DAY_COUNT = 14;
 
 /** An occurrence that has no stored record yet. */
-export interface FutureOccurrence {
+interface FutureOccurrence {
   date: LocalDate;
   startAt: number;
   arrivalAt: number;

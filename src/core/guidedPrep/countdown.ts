@@ -5,7 +5,7 @@ const RED_THRESHOLD_RATIO = 0.2;
 
 export type CountdownLevel = 'green' | 'amber' | 'red' | 'overrun';
 
-export interface TaskCountdown {
+interface TaskCountdown {
   /** Negative in an overrun. */
   remainingMs: number;
   /** The remaining part of the slot, in 0..1. */

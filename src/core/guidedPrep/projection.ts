@@ -3,7 +3,7 @@ import { formatDurationMin } from '../time/durationFormat';
 import { ceilToStep, MINUTE_MS } from '../time/units';
 import type { PrepEvent } from '../types';
 
-export interface RunProjection {
+interface RunProjection {
   /** The end of the last task: projected while active, actual once done. */
   readyAt: number;
   /** Rounded to the nearest minute. */

@@ -4,7 +4,7 @@ import type { PrepEvent, Routine, TaskDefinition } from '../types';
 import { setDurationByName } from './learnedDurations';
 
 /** Each field is null if that record does not exist or would not change. */
-export interface DurationUpdate {
+interface DurationUpdate {
   routine: Routine | null;
   nextOccurrence: PrepEvent | null;
 }

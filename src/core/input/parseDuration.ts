@@ -10,7 +10,7 @@ const HOURS_AND_MINUTES_PATTERN = new RegExp(
 const COLON_PATTERN = /^(\d+) ?: ?([0-5]\d)$/;
 const DECIMAL_HOURS_PATTERN = new RegExp(`^(\\d*[.,]\\d{1,2}) ?${HOUR_UNIT}$`);
 
-export type MinutesInputResult =
+type MinutesInputResult =
   { isValid: true; minutes: number } | { isValid: false; message: string };
 
 /** Returns whole minutes, or null if text is not a duration. */

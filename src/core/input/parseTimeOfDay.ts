@@ -3,7 +3,7 @@ import { normalizeNumericInput } from '../../utils/text';
 const TIME_PATTERN =
   /^(\d{1,2})(?: ?[:.,h]? ?([0-5]\d)|h)? ?(?:([ap])\.? ?m?\.?)?$/;
 
-export type DayPeriod = 'AM' | 'PM';
+type DayPeriod = 'AM' | 'PM';
 
 const PERIODS_BY_LETTER: Record<string, DayPeriod> = { a: 'AM', p: 'PM' };
 

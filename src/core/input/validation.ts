@@ -8,7 +8,7 @@ import {
   type MinutesLimit,
 } from './limits';
 
-// Each validator returns what the user is told, or undefined for valid input.
+// Each validator returns a user-facing error message, or undefined for valid input.
 
 export interface TaskListErrors {
   /** Concerns the list as a whole. */

@@ -10,7 +10,7 @@ import {
 import { listEventTriggers, type NotificationTrigger } from './triggers';
 
 /** Android allows 50 pending notifications and iOS 64. */
-export const MAX_PENDING_NOTIFICATION_COUNT = 48;
+const MAX_PENDING_NOTIFICATION_COUNT = 48;
 const RENEWAL_REQUEST = 'Open Doorby to keep reminders coming.';
 
 export interface PlannedNotification extends NotificationText {

@@ -1,4 +1,4 @@
-import { formatCount } from '../../utils/text';
+import { formatCount, padTwoDigits } from '../../utils/text';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './units';
 
 function splitSeconds(totalSeconds: number) {
@@ -7,10 +7,6 @@ function splitSeconds(totalSeconds: number) {
     minutes: Math.floor(totalSeconds / 60) % 60,
     seconds: totalSeconds % 60,
   };
-}
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
 }
 
 /** "45 min", "1 h" or "1 h 5 min". */

@@ -1,5 +1,4 @@
 import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
 import type { LocalDate, Weekday } from '../types';
 import {
   addCalendarDays,
@@ -23,7 +22,7 @@ export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
   );
 }
 
-/** Returns six full weeks from the week of monthStart, so every month is equally high. */
+/** Returns six full weeks from the week of monthStart, so the row count is constant. */
 export function buildMonthGrid(
   monthStart: LocalDate,
   firstWeekday: Weekday,
@@ -34,14 +33,4 @@ export function buildMonthGrid(
       addCalendarDays(monthStart, weekIndex * 7 + dayIndex - leadingDayCount),
     ),
   );
-}
-
-/** "January 2027". */
-export function formatMonth(date: LocalDate): string {
-  return format(toUtcDate(date), 'MMMM y');
-}
-
-/** "Monday 11 January". */
-export function formatSpokenDate(date: LocalDate): string {
-  return format(toUtcDate(date), 'EEEE d MMMM');
 }

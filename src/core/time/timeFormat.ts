@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+import { padTwoDigits } from '../../utils/text';
 import type { LocalDate, TimeLocale, Weekday } from '../types';
 import {
   ALL_WEEKDAYS,
@@ -41,9 +42,9 @@ export function formatMinuteOfDay(
   uses24HourClock: boolean,
 ): string {
   const hour = Math.floor(minuteOfDay / 60);
-  const minuteText = String(minuteOfDay % 60).padStart(2, '0');
+  const minuteText = padTwoDigits(minuteOfDay % 60);
   return uses24HourClock
-    ? `${String(hour).padStart(2, '0')}:${minuteText}`
+    ? `${padTwoDigits(hour)}:${minuteText}`
     : `${hour % 12 || 12}:${minuteText} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
@@ -93,4 +94,14 @@ export function formatWeekdays(weekdays: Weekday[]): string {
     WEEKDAY_SET_NAMES.get(sortedWeekdays.join()) ??
     sortedWeekdays.map(day => WEEKDAY_NAMES[day].slice(0, 3)).join(', ')
   );
+}
+
+/** "January 2027". */
+export function formatMonth(date: LocalDate): string {
+  return format(toUtcDate(date), 'MMMM y');
+}
+
+/** "Monday 11 January". */
+export function formatSpokenDate(date: LocalDate): string {
+  return format(toUtcDate(date), 'EEEE d MMMM');
 }

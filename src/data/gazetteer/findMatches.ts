@@ -116,5 +116,7 @@ export function findMatches(
       matchByPlace.set(place, { place, kind, score });
     }
   }
-  return Array.from(matchByPlace.values()).sort((a, b) => b.score - a.score);
+  return Array.from(matchByPlace.values()).sort(
+    (first, second) => second.score - first.score,
+  );
 }

@@ -1,7 +1,7 @@
 import { MAX_PAST_EVENT_COUNT } from '../../core/events/eventCollection';
 import { FREE_EVENT_CAP } from '../../core/pro/eventCap';
 
-export interface LegalDocument {
+interface LegalDocument {
   title: string;
   sections: { title: string; text: string }[];
 }

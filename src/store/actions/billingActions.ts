@@ -14,7 +14,7 @@ export function createBillingActions(
   const { getState, setState, getCurrentTime, recordWriter, runSystemDialog } =
     context;
   const { billing } = context.services;
-  // A slow check must not replace the answer to a request that was made after it.
+  // A slow check must not replace the response to a request that was made after it.
   let lastSequenceNumber = 0;
   let appliedSequenceNumber = 0;
 
@@ -24,7 +24,7 @@ export function createBillingActions(
   }
 
   function applyEntitlement(
-    answer: BillingEntitlement,
+    response: BillingEntitlement,
     sequenceNumber: number,
   ): void {
     const state = getState();
@@ -35,11 +35,11 @@ export function createBillingActions(
       return;
     }
     appliedSequenceNumber = sequenceNumber;
-    if (!answer.isPro && !state.entitlement.isPro) {
+    if (!response.isPro && !state.entitlement.isPro) {
       return;
     }
     const now = getCurrentTime();
-    const entitlement = { ...answer, lastCheckedAt: now };
+    const entitlement = { ...response, lastCheckedAt: now };
     const isPro = isProActive(entitlement, now);
     recordWriter.enqueueWrite(ENTITLEMENT_KEY, entitlement);
     setState({ entitlement, isPro });
@@ -51,9 +51,9 @@ export function createBillingActions(
   /** A failed check changes nothing. */
   async function refreshEntitlement(): Promise<void> {
     const sequenceNumber = getNextSequenceNumber();
-    const answer = await billing.getEntitlement().catch(ignoreError);
-    if (answer) {
-      applyEntitlement(answer, sequenceNumber);
+    const response = await billing.getEntitlement().catch(ignoreError);
+    if (response) {
+      applyEntitlement(response, sequenceNumber);
     }
   }
 
@@ -66,9 +66,9 @@ export function createBillingActions(
   }
 
   async function restorePro(): Promise<'restored' | 'nothingToRestore'> {
-    const answer = await runSystemDialog(() => billing.restore());
-    applyEntitlement(answer, getNextSequenceNumber());
-    return answer.isPro ? 'restored' : 'nothingToRestore';
+    const response = await runSystemDialog(() => billing.restore());
+    applyEntitlement(response, getNextSequenceNumber());
+    return response.isPro ? 'restored' : 'nothingToRestore';
   }
 
   return { refreshEntitlement, purchasePro, restorePro };

@@ -14,7 +14,7 @@ import { commitEvents } from '../commits';
 import type { ActionContext } from '../createActionContext';
 import { getEventKey } from '../persistence/records';
 
-export type SaveEventResult =
+type SaveEventResult =
   'saved' | 'invalid' | 'capExceeded' | 'commuteRequired' | 'writeFailed';
 
 export function createEventActions(

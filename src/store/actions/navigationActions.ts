@@ -6,7 +6,7 @@ export function createNavigationActions({ getState, setState }: ActionContext) {
   /**
    * Asks the navigator to open an event. Notifications and widget entries of future
    * occurrences carry the id of an earlier occurrence, which is missed by the time
-   * they are tapped, so a missed occurrence leads to the open one of its series.
+   * they are tapped, so a missed occurrence resolves to the open one of its series.
    */
   function requestEventNavigation(eventId: string): void {
     const state = getState();

@@ -11,7 +11,7 @@ import { commitEvents } from '../commits';
 import type { ActionContext } from '../createActionContext';
 import { getRoutineKey } from '../persistence/records';
 
-export type SaveRoutineResult = 'saved' | 'invalid' | 'writeFailed';
+type SaveRoutineResult = 'saved' | 'invalid' | 'writeFailed';
 
 export function createRoutineActions(context: ActionContext) {
   const { getState, setState, getCurrentTime, recordWriter } = context;

@@ -30,7 +30,7 @@ export function createSettingsActions(context: ActionContext) {
       calendar: CALENDAR_OFF_STATE,
       undoSnapshot: null,
     });
-    // The notification subscriber knows neither displayed notifications nor the test reminder.
+    // The notification subscriber tracks neither displayed notifications nor the test reminder.
     services.notifier.cancelAll().catch(ignoreError);
     await recordWriter.flushQueue();
     return getState().hasWriteFailure ? 'queued' : 'deleted';

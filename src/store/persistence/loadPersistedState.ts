@@ -21,7 +21,7 @@ import {
   settingsSchema,
 } from './schemas';
 
-export interface LoadResult {
+interface LoadResult {
   state: PersistedState;
   /** Cancelled events and those beyond the history limit. */
   obsoleteEventIds: string[];

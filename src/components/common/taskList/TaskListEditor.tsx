@@ -54,9 +54,9 @@ export function TaskListEditor({
   });
   const isAddingTasks = tasks.length === 0 || editing.addedTaskId !== null;
 
-  const listRef = useRef({ ...editing, ...reorder });
+  const callbacksRef = useRef({ ...editing, ...reorder });
   useLayoutEffect(() => {
-    listRef.current = { ...editing, ...reorder };
+    callbacksRef.current = { ...editing, ...reorder };
   });
 
   useImperativeHandle(ref, () => ({
@@ -89,7 +89,7 @@ export function TaskListEditor({
             }
             isDragged={index === reorder.draggedIndex}
             translateY={reorder.getTranslateY(index)}
-            listRef={listRef}
+            callbacksRef={callbacksRef}
             inputsByTaskId={inputsByTaskId}
           />
         ))}

@@ -36,20 +36,23 @@ interface TaskRowProps {
   shouldAutoFocus: boolean;
   isDragged: boolean;
   translateY: Animated.Value | number;
-  /** A ref, so that a keystroke in another field does not re-render this row. */
-  listRef: RefObject<TaskListEditing & DragReorder>;
+  /** A stable ref, so that a keystroke in another field does not re-render this row. */
+  callbacksRef: RefObject<TaskListEditing & DragReorder>;
   inputsByTaskId: Map<string, TextInput | null>;
 }
 
 export const TaskRow = memo((props: TaskRowProps) => {
-  const { task, index, suggestedMin, listRef } = props;
+  const { task, index, suggestedMin, callbacksRef } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const taskName = task.name.trim() || `Task ${index + 1}`;
   return (
     <Animated.View
       onLayout={event =>
-        listRef.current.setRowHeight(task.id, event.nativeEvent.layout.height)
+        callbacksRef.current.setRowHeight(
+          task.id,
+          event.nativeEvent.layout.height,
+        )
       }
       style={[
         props.isDragged && styles.dragged,
@@ -60,10 +63,10 @@ export const TaskRow = memo((props: TaskRowProps) => {
         <ReorderHandle
           taskName={taskName}
           positionText={`${index + 1} of ${props.taskCount}`}
-          onDragStart={() => listRef.current.startDrag(index)}
-          onDragMove={offsetY => listRef.current.moveDrag(index, offsetY)}
-          onDragEnd={offsetY => listRef.current.endDrag(index, offsetY)}
-          onMove={step => listRef.current.moveTask(index, index + step)}
+          onDragStart={() => callbacksRef.current.startDrag(index)}
+          onDragMove={offsetY => callbacksRef.current.moveDrag(index, offsetY)}
+          onDragEnd={offsetY => callbacksRef.current.endDrag(index, offsetY)}
+          onMove={step => callbacksRef.current.moveTask(index, index + step)}
         />
         <AppTextInput
           ref={input => {
@@ -76,8 +79,8 @@ export const TaskRow = memo((props: TaskRowProps) => {
           autoFocus={props.shouldAutoFocus}
           returnKeyType="next"
           submitBehavior="submit"
-          onChangeText={name => listRef.current.renameTask(task.id, name)}
-          onSubmitEditing={() => listRef.current.handleReturnKey(index)}
+          onChangeText={name => callbacksRef.current.renameTask(task.id, name)}
+          onSubmitEditing={() => callbacksRef.current.handleReturnKey(index)}
           style={[styles.input, isLargeText && styles.largeInput]}
         />
         <MinutesField
@@ -87,14 +90,14 @@ export const TaskRow = memo((props: TaskRowProps) => {
           limit={TASK_DURATION_LIMIT}
           presetsMin={DURATION_PRESETS_MIN}
           onChange={minutes =>
-            listRef.current.setTaskDuration(task.id, minutes)
+            callbacksRef.current.setTaskDuration(task.id, minutes)
           }
         />
         <IconButton
           icon={faXmark}
           iconSize={15}
           label={`Remove ${taskName}`}
-          onPress={() => listRef.current.removeTask(task.id)}
+          onPress={() => callbacksRef.current.removeTask(task.id)}
         />
       </Row>
       <View style={styles.details}>
@@ -107,7 +110,7 @@ export const TaskRow = memo((props: TaskRowProps) => {
               label={`Use ${suggestedMin}`}
               accessibilityHint={`Sets the minutes for ${taskName}`}
               onPress={() =>
-                listRef.current.setTaskDuration(task.id, suggestedMin)
+                callbacksRef.current.setTaskDuration(task.id, suggestedMin)
               }
             />
           </Row>

@@ -13,7 +13,7 @@ export function getDropIndex(
   let remainingDistance = Math.abs(offsetY);
   let index = fromIndex;
   while (
-    index + step in rowHeights &&
+    rowHeights[index + step] !== undefined &&
     remainingDistance > rowHeights[index + step] / 2
   ) {
     index += step;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../../contexts';
 
-/** Returns null until the connectivity monitor has answered. */
+/** Returns null until connectivityMonitor.isOnline() has settled. */
 export function useIsOnline(): boolean | null {
   const { connectivityMonitor } = useServices();
   const [isOnline, setIsOnline] = useState<boolean | null>(null);

@@ -33,7 +33,7 @@ export function useRouteLookup(initialDestinationText: string) {
     destination: { text: initialDestinationText },
   });
   const [lookup, setLookup] = useState<RouteLookup>({ status: 'idle' });
-  // Identifies the one request whose answer is still expected.
+  // The token of the latest lookup. The result of any other is discarded.
   const pendingRequestRef = useRef<symbol | null>(null);
   const { position, readPosition } = useCurrentPosition(
     isOnline === true,
@@ -76,13 +76,13 @@ export function useRouteLookup(initialDestinationText: string) {
     if (isOnline === false) {
       return;
     }
-    const request = Symbol();
-    pendingRequestRef.current = request;
+    const requestToken = Symbol();
+    pendingRequestRef.current = requestToken;
     const knownOrigin = origin ?? position;
 
     async function locateAndResolve(): Promise<RouteLookup> {
       const originInput = knownOrigin ?? (await readPosition());
-      if (pendingRequestRef.current === request) {
+      if (pendingRequestRef.current === requestToken) {
         setLookup({ status: 'geocoding' });
       }
       return resolveRoute(geocoder, originInput, destination);
@@ -100,7 +100,7 @@ export function useRouteLookup(initialDestinationText: string) {
       result = { status: 'failed', failure: getLookupFailure(error) };
       handleLocationFailure(result.failure);
     }
-    if (pendingRequestRef.current === request) {
+    if (pendingRequestRef.current === requestToken) {
       pendingRequestRef.current = null;
       setLookup(result);
     }

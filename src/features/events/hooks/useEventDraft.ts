@@ -33,8 +33,8 @@ function prefillCommute(
 }
 
 /**
- * An event that was completed during its edit is history, so the draft moves to the
- * next occurrence of its series or becomes a new event.
+ * An event that was completed during its edit is read-only, so the draft moves to
+ * the next occurrence of its series or becomes a new event.
  */
 function retargetDraft(
   draft: EventDraft,
@@ -60,7 +60,7 @@ export function useEventDraft(
   const recentEvents = useRecentEvents();
   const isFocused = useIsFocused();
 
-  // Until the editor is back on top, Undo can still reactivate the event.
+  // Until the editor is focused again, Undo can still reactivate the event.
   if (isFocused && storedEvent?.status === 'done') {
     setEditedDraft(
       retargetDraft(editedDraft, findOpenOccurrence(openEvents, storedEvent)),

@@ -33,7 +33,7 @@ export function EventEditorScreen({
     clock,
   );
   const markAsSaved = useDiscardConfirmation(hasChanges);
-  const { formRefs, revealFirstError } = useFormErrorFocus();
+  const { formRefs, scrollToFirstError } = useFormErrorFocus();
   const [commutePrompt, openCommutePrompt] = useOverlayControl();
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const errors = validateEventDraft(
@@ -48,7 +48,7 @@ export function EventEditorScreen({
       switch (await saveEvent(savedDraft)) {
         case 'invalid':
           setAreErrorsVisible(true);
-          revealFirstError(errors);
+          scrollToFirstError(errors);
           break;
         case 'capExceeded':
           navigation.navigate('Paywall', { reason: 'eventCap' });
@@ -69,7 +69,7 @@ export function EventEditorScreen({
     },
   );
 
-  function handleCommutePromptAnswer(commuteMin: number) {
+  function handleCommutePromptSubmit(commuteMin: number) {
     updateDraft({ commuteMin });
     saveDraft({ ...draft, commuteMin });
   }
@@ -83,7 +83,7 @@ export function EventEditorScreen({
       errors={areErrorsVisible ? errors : { arrival: errors.arrival }}
       readOnlyTaskIds={getReadOnlyTaskIds(storedEvent)}
       formRefs={formRefs}
-      commutePrompt={{ ...commutePrompt, onChange: handleCommutePromptAnswer }}
+      commutePrompt={{ ...commutePrompt, onChange: handleCommutePromptSubmit }}
       isSaving={isSaving}
       onChange={updateDraft}
       onEstimateCommute={() =>

@@ -21,7 +21,8 @@ export function EventListScreen({ navigation }: ScreenProps<'EventList'>) {
     [navigation],
   );
 
-  // Home stays mounted below every screen, and a tap there must not wait for it.
+  // Home stays mounted below every screen. Deferring its render keeps a state
+  // change from blocking the focused screen.
   return useDeferredValue(
     <EventListScreenView
       openEvents={openEvents}

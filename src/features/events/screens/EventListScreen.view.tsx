@@ -20,10 +20,8 @@ import {
   type HomeAppBarProps,
 } from '../components/home/HomeAppBar';
 import { NextStartBanner } from '../components/home/NextStartBanner';
-import {
-  NoEventsIntro,
-  NothingPlannedPanel,
-} from '../components/home/NoEventsIntro';
+import { NoEventsIntro } from '../components/home/NoEventsIntro';
+import { NothingPlannedPanel } from '../components/home/NothingPlannedPanel';
 import { styles } from './EventListScreen.styles';
 
 interface EventListScreenViewProps extends EventCollection, HomeAppBarProps {

@@ -5,7 +5,7 @@ import { useActions, useStoreValue } from '../../../contexts';
 import { useClockValue } from '../../../hooks';
 import { APP_BAR_MAX_FONT_SCALE } from '../../../theme';
 
-/** Takes the centre of the app bar from fallback while Done or Skip can be undone. */
+/** Renders fallback unless the last Done or Skip can still be undone. */
 export function UndoButton({ fallback }: { fallback: ReactNode }) {
   const { undoFinishTask } = useActions();
   const expiresAt = useStoreValue(state => state.undoSnapshot?.expiresAt ?? 0);

@@ -15,7 +15,7 @@ function useIsReduceMotionEnabled(): boolean {
   return isEnabled;
 }
 
-/** Returns an opacity that dips once a second while isFlashing, except under Reduce Motion. */
+/** Returns an opacity that oscillates at 1 Hz while isFlashing, except under Reduce Motion. */
 export function useFlashOpacity(isFlashing: boolean) {
   const shouldAnimate = !useIsReduceMotionEnabled() && isFlashing;
   const [phase] = useState(() => new Animated.Value(0));

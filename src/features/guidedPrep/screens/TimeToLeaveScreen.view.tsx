@@ -23,14 +23,14 @@ import { formatDurationMin } from '../../../core/time/durationFormat';
 import { MINUTE_MS } from '../../../core/time/units';
 import { useIsShortScreen } from '../../../theme';
 import {
-  JourneyPanel,
-  type JourneyPanelProps,
-} from '../components/JourneyPanel';
+  CommutePanel,
+  type CommutePanelProps,
+} from '../components/CommutePanel';
 import { ShareLatenessButton } from '../components/ShareLatenessButton';
 import { UndoButton } from '../components/UndoButton';
 import { styles } from './TimeToLeaveScreen.styles';
 
-interface TimeToLeaveScreenViewProps extends JourneyPanelProps {
+interface TimeToLeaveScreenViewProps extends CommutePanelProps {
   summary: RunSummaryProps;
   onLeave(): void;
   onClose(): void;
@@ -40,9 +40,9 @@ export function TimeToLeaveScreenView({
   summary,
   onLeave,
   onClose,
-  ...journeyProps
+  ...commuteProps
 }: TimeToLeaveScreenViewProps) {
-  const { event, clock, projectedArrivalAt } = journeyProps;
+  const { event, clock, projectedArrivalAt } = commuteProps;
   const isShortScreen = useIsShortScreen();
   const latenessMin = (projectedArrivalAt - event.arrivalAt) / MINUTE_MS;
   const isLate = latenessMin > 0;
@@ -74,7 +74,7 @@ export function TimeToLeaveScreenView({
             isLarge
           />
         </Column>
-        <JourneyPanel {...journeyProps} />
+        <CommutePanel {...commuteProps} />
         {isLate && <ShareLatenessButton event={event} />}
         <RunSummary {...summary} />
       </ScreenScrollView>

@@ -16,7 +16,7 @@ export type TransactionStatus =
   | 'failed'
   | 'timedOut';
 
-/** A transaction that outlasts the timeout continues, and the store still grants Pro. */
+/** A transaction that exceeds BILLING_TIMEOUT_MS continues and can still grant Pro. */
 export function useTransaction() {
   const { purchasePro, restorePro } = useActions();
   const [status, setStatus] = useState<TransactionStatus>('idle');
@@ -27,7 +27,7 @@ export function useTransaction() {
       transaction: () => Promise<TransactionStatus>,
     ) => {
       setStatus(busyStatus);
-      // A result that arrives after the timeout replaces its message, but not a retry.
+      // A late result replaces the status "timedOut", but not the status of a retry.
       const result = transaction().catch((): TransactionStatus => 'failed');
       setStatus(
         await rejectOnTimeout(result, BILLING_TIMEOUT_MS).catch(

@@ -20,7 +20,7 @@ export function RoutineEditorScreen({
   const { saveRoutine } = useActions();
   const showToast = useToast();
   const taskListProps = useTaskListProps();
-  const { formRefs, revealFirstError } = useFormErrorFocus();
+  const { formRefs, scrollToFirstError } = useFormErrorFocus();
   const [draft, setDraft] = useState(initialDraft);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const markAsSaved = useDiscardConfirmation(
@@ -32,7 +32,7 @@ export function RoutineEditorScreen({
     switch (await saveRoutine(draft)) {
       case 'invalid':
         setAreErrorsVisible(true);
-        revealFirstError(errors);
+        scrollToFirstError(errors);
         break;
       case 'writeFailed':
         showToast(SAVE_FAILURE_MESSAGE);

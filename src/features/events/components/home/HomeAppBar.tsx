@@ -23,7 +23,7 @@ export function HomeAppBar({
   isCalendarSynced,
   onOpenScreen,
 }: HomeAppBarProps) {
-  const hasRoomForLabel = !useIsLargeText() && !isCalendarSynced;
+  const canFitLabel = !useIsLargeText() && !isCalendarSynced;
   const routinesProps = {
     label: 'Routines',
     icon: faListCheck,
@@ -49,7 +49,7 @@ export function HomeAppBar({
           onPress={() => onOpenScreen('CalendarImport')}
         />
       )}
-      {hasRoomForLabel ? (
+      {canFitLabel ? (
         <AppButton variant="secondary" size="small" {...routinesProps} />
       ) : (
         <IconButton {...routinesProps} />

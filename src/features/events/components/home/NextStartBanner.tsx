@@ -38,7 +38,7 @@ interface NextStartBannerProps {
   onStart(): void;
 }
 
-function BannerFact({ icon, text }: { icon: IconDefinition; text: string }) {
+function BannerDetail({ icon, text }: { icon: IconDefinition; text: string }) {
   const styles = useStyles();
   return (
     <Row gap="s" style={styles.shrinking}>
@@ -102,12 +102,12 @@ export function NextStartBanner({
         )}
         <ScheduleBar schedule={event} variant="onAccent" />
         <ScheduleLegend event={event} />
-        <Row gap="s" justify="space-between" canWrap style={styles.facts}>
-          <BannerFact
+        <Row gap="s" justify="space-between" canWrap style={styles.details}>
+          <BannerDetail
             icon={faDoorOpen}
             text={`Leave ${formatClockTime(getLeaveAt(event), clock, referenceDate)}`}
           />
-          <BannerFact
+          <BannerDetail
             icon={faLocationDot}
             text={`Arrive ${formatClockTime(event.arrivalAt, clock, referenceDate)}`}
           />
@@ -134,7 +134,7 @@ const useStyles = createStylesHook(colors => ({
   },
   summary: { gap: SPACING.s },
   shrinking: { flexShrink: 1 },
-  facts: {
+  details: {
     marginTop: SPACING.s,
     paddingTop: SPACING.m,
     borderTopWidth: 1,

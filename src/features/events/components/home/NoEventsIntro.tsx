@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { StatusMessage } from '../../../../components/common';
-import { AppButton, AppText, Column, Panel } from '../../../../components/ui';
-import { faMugHot, faPlus } from '../../../../components/ui/icons';
+import { AppButton, AppText, Column } from '../../../../components/ui';
+import { faPlus } from '../../../../components/ui/icons';
 import { SPACING, useIsLargeText } from '../../../../theme';
 import { PlanIllustration } from './PlanIllustration';
 
@@ -37,19 +36,6 @@ export function NoEventsIntro({
         />
       </Column>
     </Column>
-  );
-}
-
-/** Replaces the banner when only past events exist. */
-export function NothingPlannedPanel() {
-  return (
-    <Panel>
-      <StatusMessage
-        icon={faMugHot}
-        title="Nothing planned"
-        message="Add an event, or open a past one to plan it again."
-      />
-    </Panel>
   );
 }
 

@@ -15,17 +15,17 @@ import type { PrepEvent } from '../../../core/types';
 import type { LocalClock } from '../../../hooks';
 import { SPACING } from '../../../theme';
 
-export interface JourneyPanelProps {
+export interface CommutePanelProps {
   event: PrepEvent;
   clock: LocalClock;
   projectedArrivalAt: number;
 }
 
-export function JourneyPanel({
+export function CommutePanel({
   event,
   clock,
   projectedArrivalAt,
-}: JourneyPanelProps) {
+}: CommutePanelProps) {
   return (
     <Panel style={styles.panel}>
       <Row gap="s" canWrap>
