@@ -4,14 +4,15 @@ import {
   buildPlannedEvents,
   buildRoutine,
   buildTasks,
-  runEvent,
 } from '../dev/fixtures/builders';
 import { parseTime } from '../dev/fixtures/time';
-import { relaunchApp, renderApp } from '../dev/testing/renderApp';
+import { relaunchApp, renderApp, renderRun } from '../dev/testing/renderApp';
+import { openNextEventEditor } from '../dev/testing/screenNavigation';
+import { getButton, getHeading } from '../dev/testing/screenQueries';
+import { getStoredKeys } from '../dev/testing/storeQueries';
 import {
   enterArrivalTime,
   enterMinutes,
-  openNextEventEditor,
   pressButton,
   setClockTime,
   typeText,
@@ -42,20 +43,13 @@ function getReminderTimes({ notifier }) {
     .map(({ fireAt }) => fireAt);
 }
 
-function countStoredEvents({ storage }) {
-  return [...storage.items.keys()].filter(key => key.startsWith('event:'))
-    .length;
-}
-
 describe('empty app', () => {
   it('shows "No events yet" with its two buttons', async () => {
     await renderApp();
 
     expect(screen.getByText('No events yet')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'New event' })).toBeEnabled();
-    expect(
-      screen.getByRole('button', { name: 'Use a template' }),
-    ).toBeEnabled();
+    expect(getButton('New event')).toBeEnabled();
+    expect(getButton('Use a template')).toBeEnabled();
   });
 });
 
@@ -114,13 +108,20 @@ describe('editing the commute to 30 minutes', () => {
 });
 
 describe('saving a fourth event', () => {
-  it('opens Paywall and saves nothing for a free user', async () => {
-    const { services } = await renderApp({ events: buildPlannedEvents(3) });
+  it('opens Paywall for a free user', async () => {
+    await renderApp({ events: buildPlannedEvents(3) });
 
     await pressSaveOnWorkTemplate();
 
     expect(screen.getByText(/Your 3 free events are in use/)).toBeOnTheScreen();
-    expect(countStoredEvents(services)).toBe(3);
+  });
+
+  it('stores nothing for a free user', async () => {
+    const { services } = await renderApp({ events: buildPlannedEvents(3) });
+
+    await pressSaveOnWorkTemplate();
+
+    expect(getStoredKeys(services, 'event:')).toHaveLength(3);
   });
 
   it('saves it for a Pro user', async () => {
@@ -131,12 +132,12 @@ describe('saving a fourth event', () => {
 
     await pressSaveOnWorkTemplate();
 
-    expect(countStoredEvents(services)).toBe(4);
+    expect(getStoredKeys(services, 'event:')).toHaveLength(4);
   });
 });
 
 describe('countdown of a 10-minute task', () => {
-  function renderRun() {
+  function renderTenMinuteTask() {
     const event = buildEvent({
       tasks: buildTasks({ Shower: 10 }),
       bufferMin: 30,
@@ -152,7 +153,7 @@ describe('countdown of a 10-minute task', () => {
     ['08:10:00', '0:00', 'red'],
     ['08:10:01', '+0:01', 'red'],
   ])('at %s shows %s in %s', async (timeText, digits, colorName) => {
-    const { services } = await renderRun();
+    const { services } = await renderTenMinuteTask();
 
     await setClockTime(services, parseTime(timeText));
 
@@ -163,7 +164,7 @@ describe('countdown of a 10-minute task', () => {
   });
 
   it('shows "Overrun" after 0:00', async () => {
-    const { services } = await renderRun();
+    const { services } = await renderTenMinuteTask();
 
     await setClockTime(services, parseTime('08:10:01'));
 
@@ -173,10 +174,7 @@ describe('countdown of a 10-minute task', () => {
 
 describe('task extension', () => {
   async function extendFirstTask() {
-    await renderApp({
-      now: parseTime('08:05'),
-      events: [runEvent(buildEvent())],
-    });
+    await renderRun('08:05');
     await pressButton('+2 min');
   }
 
@@ -208,9 +206,7 @@ describe('task extension', () => {
 
     await relaunchApp(app, parseTime('08:20'));
 
-    expect(
-      screen.getByRole('heading', { name: 'Get dressed' }),
-    ).toBeOnTheScreen();
+    expect(getHeading('Get dressed')).toBeOnTheScreen();
     expect(screen.getByTestId('task-countdown')).toHaveTextContent('7:00');
   });
 });
@@ -259,9 +255,7 @@ describe('commute while offline', () => {
     await typeText('Commute minutes', '25');
     await pressButton('Use 25 min');
 
-    expect(
-      screen.getByRole('button', { name: 'Commute, 25 min' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Commute, 25 min')).toBeOnTheScreen();
   });
 });
 
@@ -290,9 +284,7 @@ describe('a planned event whose arrival has passed', () => {
   it('shows as missed', async () => {
     await renderApp(seed);
 
-    expect(screen.getByRole('button', { name: 'Work' })).toHaveTextContent(
-      /Missed/,
-    );
+    expect(getButton('Work')).toHaveTextContent(/Missed/);
   });
 
   it('no longer counts toward the cap', async () => {
@@ -300,6 +292,6 @@ describe('a planned event whose arrival has passed', () => {
 
     await pressSaveOnWorkTemplate();
 
-    expect(countStoredEvents(services)).toBe(4);
+    expect(getStoredKeys(services, 'event:')).toHaveLength(4);
   });
 });

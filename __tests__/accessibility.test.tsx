@@ -1,47 +1,27 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, NativeModules } from 'react-native';
-import { buildEvent, runEvent } from '../dev/fixtures/builders';
+import { buildEvent } from '../dev/fixtures/builders';
 import { WORK_SERIES } from '../dev/fixtures/samples';
 import { parseTime } from '../dev/fixtures/time';
-import { renderApp } from '../dev/testing/renderApp';
+import { renderApp, renderRun } from '../dev/testing/renderApp';
+import { openNextEventEditor } from '../dev/testing/screenNavigation';
 import {
+  getButton,
   getHeading,
   getTextContent,
   queryButton,
 } from '../dev/testing/screenQueries';
 import {
   advanceTime,
-  openNextEventEditor,
+  performAccessibilityAction,
   pressButton,
-  runAndRender,
   setClockTime,
   typeText,
 } from '../dev/testing/userActions';
 
-function renderRun(timeText, seed) {
-  return renderApp({
-    now: parseTime(timeText),
-    events: [runEvent(buildEvent())],
-    ...seed,
-  });
-}
-
 beforeEach(() => jest.clearAllMocks());
 
 describe('with a screen reader', () => {
-  /** Fails unless the control offers actionName to the screen reader. */
-  function performAction(role, name, actionName) {
-    const control = screen.getByRole(role, { name });
-    expect(
-      control.props.accessibilityActions.map(action => action.name),
-    ).toContain(actionName);
-    return runAndRender(() =>
-      fireEvent(control, 'accessibilityAction', {
-        nativeEvent: { actionName },
-      }),
-    );
-  }
-
   function listAnnouncements() {
     return AccessibilityInfo.announceForAccessibility.mock.calls.flat();
   }
@@ -52,11 +32,14 @@ describe('with a screen reader', () => {
     await pressButton('New event');
     await typeText('Title', 'Work');
     await pressButton('Arrival time, 10:00');
-    await performAction('adjustable', 'Hour', 'decrement');
+    await performAccessibilityAction(
+      screen.getByRole('adjustable', { name: 'Hour' }),
+      'decrement',
+    );
     await pressButton('Set');
     await pressButton('Add Pack bag');
     await pressButton('Add Shower');
-    await performAction('button', 'Reorder Pack bag', 'moveDown');
+    await performAccessibilityAction(getButton('Reorder Pack bag'), 'moveDown');
     await pressButton('Save');
     await pressButton('20 min');
     expect(getHeading('Start in 52 min')).toBeOnTheScreen();

@@ -1,19 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { buildEvent, runEvent } from '../dev/fixtures/builders';
-import { parseTime } from '../dev/fixtures/time';
-import { relaunchApp, renderApp } from '../dev/testing/renderApp';
+import { buildEvent } from '../dev/fixtures/builders';
+import { relaunchApp, renderApp, renderRun } from '../dev/testing/renderApp';
+import { openNextEventEditor } from '../dev/testing/screenNavigation';
 import {
   getButton,
   getCountdownText,
   getHeading,
   queryHeading,
 } from '../dev/testing/screenQueries';
-import {
-  advanceTime,
-  openNextEventEditor,
-  pressButton,
-  typeText,
-} from '../dev/testing/userActions';
+import { advanceTime, pressButton, typeText } from '../dev/testing/userActions';
 
 describe('loading', () => {
   function renderWithReadMode(mode) {
@@ -92,10 +87,15 @@ describe('a failed Save', () => {
     return app;
   }
 
-  it('keeps the draft and says so', async () => {
+  it('is reported', async () => {
     await saveWithWriteFailure();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn't save/);
+  });
+
+  it('keeps the draft', async () => {
+    await saveWithWriteFailure();
+
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Office');
   });
 
@@ -119,10 +119,7 @@ describe('a failed Save', () => {
 
 describe('a failed write in Guided Prep', () => {
   async function finishTaskWithWriteFailure() {
-    const app = await renderApp({
-      now: parseTime('08:11'),
-      events: [runEvent(buildEvent())],
-    });
+    const app = await renderRun('08:11');
     app.services.storage.writeGate.setMode('fail');
     await pressButton('Done');
     return app;

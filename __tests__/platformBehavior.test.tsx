@@ -1,8 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal, Platform, StyleSheet } from 'react-native';
-import { buildEvent, buildRoutine, runEvent } from '../dev/fixtures/builders';
+import { buildEvent, buildRoutine } from '../dev/fixtures/builders';
 import { parseTime } from '../dev/fixtures/time';
-import { renderApp } from '../dev/testing/renderApp';
+import { renderApp, renderRun } from '../dev/testing/renderApp';
+import {
+  openBlankEditor,
+  openNextEventEditor,
+} from '../dev/testing/screenNavigation';
 import {
   getButton,
   getHeading,
@@ -10,25 +14,17 @@ import {
   queryButton,
   queryHeading,
 } from '../dev/testing/screenQueries';
+import { recordChangedKeys } from '../dev/testing/storeQueries';
 import {
   advanceTime,
-  openNextEventEditor,
   pressButton,
   runAndRender,
   setClockTime,
   typeText,
 } from '../dev/testing/userActions';
 
-function renderRun(timeText, actualDurationsMin = []) {
-  return renderApp({
-    now: parseTime(timeText),
-    events: [runEvent(buildEvent(), actualDurationsMin)],
-  });
-}
-
 async function openEditedDraft(seed) {
-  await renderApp(seed);
-  await pressButton('New event');
+  await openBlankEditor(seed);
   await typeText('Title', 'Dentist');
   await pressButton('Add Shower');
 }
@@ -155,8 +151,7 @@ describe('a double tap', () => {
   it('on Save writes once', async () => {
     const { services } = await renderApp({ events: [buildEvent()] });
     await openNextEventEditor();
-    const writtenKeys = [];
-    services.storage.subscribeToChanges(key => writtenKeys.push(key));
+    const writtenKeys = recordChangedKeys(services);
     services.storage.writeGate.setMode('hang');
 
     await doubleTapButton('Save');
@@ -174,7 +169,7 @@ describe('a double tap', () => {
   });
 
   it('on the last Done does not dismiss "Time to leave"', async () => {
-    await renderRun('08:29', [15, 10]);
+    await renderRun('08:29', { actualDurationsMin: [15, 10] });
 
     await pressButton('Done');
     await advanceTime(150);

@@ -9,9 +9,7 @@ import {
 
 test.beforeEach(({ page }) => openApp(page));
 
-test('a new user plans a morning and is counted through it to the door', async ({
-  page,
-}) => {
+test('a new user plans an event and completes its run', async ({ page }) => {
   await clickButton(page, 'New event');
   await page.getByLabel('Title').fill('Work');
   await clickButton(page, /^Arrival time/);

@@ -42,3 +42,9 @@ export function getVisibleText() {
     .map(getTextContent)
     .join(' ');
 }
+
+export function getTaskNames() {
+  return screen
+    .queryAllByLabelText(/^Task \d+ name$/)
+    .map(input => input.props.value);
+}

@@ -51,8 +51,19 @@ export async function enterArrivalTime(text) {
   await pressButton('Set');
 }
 
-/** Navigates from Home to the editor of the event in the "Next start" banner. */
-export async function openNextEventEditor() {
-  await pressButton(/^Next start/);
-  await pressButton('Edit');
+/** Throws unless control lists actionName in its accessibilityActions. */
+export function performAccessibilityAction(control, actionName) {
+  if (
+    !control.props.accessibilityActions.some(({ name }) => name === actionName)
+  ) {
+    throw new Error(`accessibilityActions has no name="${actionName}"`);
+  }
+  return runAndRender(() =>
+    fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+}
+
+/** Moves the app to the background and back to the foreground. */
+export function reopenApp({ device }) {
+  return runAndRender(() => device.reopenApp());
 }

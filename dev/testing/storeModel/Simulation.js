@@ -1,10 +1,10 @@
 import { FREE_EVENT_CAP } from '../../../src/core/pro/eventCap';
 import { createSeededServices } from '../../fixtures/seedServices';
 import { parseTime } from '../../fixtures/time';
+import { isStorageWrite, launchProcess } from '../launchProcess';
 import { flushPromises } from '../launchStore';
+import { readStoredEvents } from '../storeQueries';
 import { hasDuplicateOccurrence } from './invariants';
-import { isStorageWrite, launchProcess } from './launchProcess';
-import { readStoredEvents } from './queries';
 
 /** One device, the app's current process on it, and the model of what it must hold. */
 export class Simulation {

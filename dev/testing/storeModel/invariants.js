@@ -4,7 +4,11 @@ import { buildCountdownNotification } from '../../../src/core/notifications/buil
 import { buildNotificationPlan } from '../../../src/core/notifications/buildNotificationPlan';
 import { FREE_EVENT_CAP } from '../../../src/core/pro/eventCap';
 import { buildWidgetContent } from '../../../src/core/widget/buildWidgetContent';
-import { getStoredKeys, readStoredEvents, readStoredRecord } from './queries';
+import {
+  getStoredKeys,
+  readStoredEvents,
+  readStoredRecord,
+} from '../storeQueries';
 
 function isEventActive(event) {
   return event.status === 'active';

@@ -1,9 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { openBlankEditor } from '../../../dev/testing/screenNavigation';
 import { getButton, queryButton } from '../../../dev/testing/screenQueries';
 import {
   advanceTime,
   enterMinutes,
+  performAccessibilityAction,
   pressButton,
   pressReturn,
   runAndRender,
@@ -14,8 +15,7 @@ const WHEEL_ROW_HEIGHT = 44;
 
 /** The draft arrives today at 10:00 and has a buffer of 10 minutes. */
 async function openSheet(chipName, seed) {
-  await renderApp(seed);
-  await pressButton('New event');
+  await openBlankEditor(seed);
   await pressButton(chipName);
 }
 
@@ -27,14 +27,6 @@ function getWheelRow(wheelName, rowText) {
   return within(getWheel(wheelName)).getByText(rowText, {
     includeHiddenElements: true,
   });
-}
-
-function adjustWheel(name, actionName) {
-  return runAndRender(() =>
-    fireEvent(getWheel(name), 'accessibilityAction', {
-      nativeEvent: { actionName },
-    }),
-  );
 }
 
 describe('minutes sheet', () => {
@@ -98,8 +90,7 @@ describe('limits of the minutes sheet', () => {
     ['Shower duration, 15 min', '0', 'Enter between 1 minute and 4 hours'],
     ['Commute, Add', '601', 'Enter between 0 minutes and 10 hours'],
   ])('"%s" rejects %s', async (chipName, text, expectedMessage) => {
-    await renderApp();
-    await pressButton('New event');
+    await openBlankEditor();
     await pressButton('Add Shower');
 
     await enterMinutes(chipName, text);
@@ -131,7 +122,7 @@ describe('24-hour time sheet', () => {
   });
 
   it('wraps the minute wheel without changing the hour', async () => {
-    await adjustWheel('Minute', 'decrement');
+    await performAccessibilityAction(getWheel('Minute'), 'decrement');
 
     expect(screen.getByLabelText('Time')).toHaveDisplayValue('10:59');
   });
@@ -146,7 +137,7 @@ describe('24-hour time sheet', () => {
   it('continues from a typed time when a wheel moves', async () => {
     await typeText('Time', '17:45');
 
-    await adjustWheel('Hour', 'increment');
+    await performAccessibilityAction(getWheel('Hour'), 'increment');
 
     expect(screen.getByLabelText('Time')).toHaveDisplayValue('18:45');
   });
@@ -170,7 +161,7 @@ describe('12-hour time sheet', () => {
   );
 
   it('switches to PM with its third wheel', async () => {
-    await adjustWheel('AM or PM', 'increment');
+    await performAccessibilityAction(getWheel('AM or PM'), 'increment');
     await pressButton('Set');
 
     expect(getButton('Arrival time, 10:00 PM')).toBeOnTheScreen();
@@ -201,6 +192,9 @@ describe('date sheet', () => {
 
   it('disables past days', () => {
     expect(getButton('Sunday 10 January')).toBeDisabled();
+  });
+
+  it('disables the previous month', () => {
     expect(getButton('Previous month')).toBeDisabled();
   });
 

@@ -2,14 +2,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildEvent, buildShowerHistory } from '../../../dev/fixtures/builders';
 import { GYM_EVENT, LARGEST_EVENT } from '../../../dev/fixtures/samples';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { openNextEventEditor } from '../../../dev/testing/screenNavigation';
 import {
   getButton,
+  getTaskNames,
   listHostAncestors,
   queryButton,
 } from '../../../dev/testing/screenQueries';
 import {
   enterMinutes,
-  openNextEventEditor,
+  performAccessibilityAction,
   pressButton,
   pressReturn,
   runAndRender,
@@ -25,19 +27,13 @@ async function openEditor(events = [buildEvent()]) {
   return app;
 }
 
-function listTaskNames() {
-  return screen
-    .getAllByLabelText(/^Task \d+ name$/)
-    .map(input => input.props.value);
-}
-
 describe('entering tasks', () => {
   it('inserts a row below on Return', async () => {
     await openEditor();
 
     await pressReturn('Task 1 name');
 
-    expect(listTaskNames()).toEqual(['Shower', '', 'Get dressed', 'Pack bag']);
+    expect(getTaskNames()).toEqual(['Shower', '', 'Get dressed', 'Pack bag']);
   });
 
   it('focuses the row that Return inserted', async () => {
@@ -57,7 +53,7 @@ describe('entering tasks', () => {
 
     await pressReturn('Task 4 name');
 
-    expect(listTaskNames()).toEqual(['Shower', 'Get dressed', 'Pack bag']);
+    expect(getTaskNames()).toEqual(['Shower', 'Get dressed', 'Pack bag']);
   });
 
   it('saves a name that is still being typed', async () => {
@@ -70,7 +66,7 @@ describe('entering tasks', () => {
     expect(screen.getByText('Feed 猫 🐈')).toBeOnTheScreen();
   });
 
-  it('points to an unnamed task on Save', async () => {
+  it('shows an error at an unnamed task on Save', async () => {
     await openEditor();
     await typeText('Task 2 name', ' ');
 
@@ -93,7 +89,7 @@ describe('entering tasks', () => {
 
     await pressReturn('Task 30 name');
 
-    expect(listTaskNames()).toHaveLength(30);
+    expect(getTaskNames()).toHaveLength(30);
     expect(queryButton('Add task')).not.toBeOnTheScreen();
   });
 });
@@ -131,7 +127,7 @@ describe('reordering', () => {
 
       await sendTouch(handle, 'responderRelease', offsetY);
 
-      expect(listTaskNames()).toEqual(expectedNames);
+      expect(getTaskNames()).toEqual(expectedNames);
     },
   );
 
@@ -141,7 +137,7 @@ describe('reordering', () => {
 
     await sendTouch(handle, 'responderTerminate', 112);
 
-    expect(listTaskNames()).toEqual(['Shower', 'Get dressed', 'Pack bag']);
+    expect(getTaskNames()).toEqual(['Shower', 'Get dressed', 'Pack bag']);
   });
 
   it('marks the start of a drag with a haptic', async () => {
@@ -168,13 +164,9 @@ describe('reordering', () => {
   it('ignores "Move up" on the first task', async () => {
     await openEditor();
 
-    await runAndRender(() =>
-      fireEvent(getButton('Reorder Shower'), 'accessibilityAction', {
-        nativeEvent: { actionName: 'moveUp' },
-      }),
-    );
+    await performAccessibilityAction(getButton('Reorder Shower'), 'moveUp');
 
-    expect(listTaskNames()).toEqual(['Shower', 'Get dressed', 'Pack bag']);
+    expect(getTaskNames()).toEqual(['Shower', 'Get dressed', 'Pack bag']);
   });
 });
 

@@ -6,17 +6,22 @@ import {
 } from '../../../dev/fixtures/builders';
 import { GYM_EVENT } from '../../../dev/fixtures/samples';
 import { parseTime } from '../../../dev/fixtures/time';
-import { relaunchApp, renderApp } from '../../../dev/testing/renderApp';
+import {
+  relaunchApp,
+  renderApp,
+  renderRun,
+} from '../../../dev/testing/renderApp';
+import { openNextEventEditor } from '../../../dev/testing/screenNavigation';
 import {
   getButton,
   getCountdownText,
   getHeading,
   queryButton,
 } from '../../../dev/testing/screenQueries';
+import { readStoredRecord } from '../../../dev/testing/storeQueries';
 import {
   advanceTime,
   enterArrivalTime,
-  openNextEventEditor,
   pressButton,
   runAndRender,
   setClockTime,
@@ -119,8 +124,7 @@ describe('when a run completes above the editor of its event', () => {
 
     await pressButton('Save');
 
-    const { status } = JSON.parse(services.storage.items.get('event:work'));
-    expect(status).toBe('done');
+    expect(readStoredRecord(services, 'event:work').status).toBe('done');
   });
 });
 
@@ -159,10 +163,7 @@ describe('opening the app after the start time', () => {
   });
 
   it('closes Guided Prep if its run was abandoned', async () => {
-    const { services } = await renderApp({
-      now: parseTime('08:20'),
-      events: [runEvent(buildEvent(), [15])],
-    });
+    const { services } = await renderRun('08:20', { actualDurationsMin: [15] });
 
     await returnToAppAt(services, '10:00');
 

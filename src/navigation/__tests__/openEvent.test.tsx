@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { buildEvent, runEvent } from '../../../dev/fixtures/builders';
+import { buildEvent } from '../../../dev/fixtures/builders';
 import { GYM_EVENT, WORK_SERIES } from '../../../dev/fixtures/samples';
 import { parseTime } from '../../../dev/fixtures/time';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { renderApp, renderRun } from '../../../dev/testing/renderApp';
 import {
   getButton,
   getCountdownText,
@@ -21,7 +21,7 @@ function tapNotification({ notifier }, eventId) {
   return runAndRender(() => notifier.sendResponse({ action: 'open', eventId }));
 }
 
-function openLink({ device }, url) {
+function emitUrl({ device }, url) {
   return runAndRender(() => device.openUrl(url));
 }
 
@@ -36,10 +36,7 @@ describe('a notification tap', () => {
   });
 
   it('opens Guided Prep for an active event', async () => {
-    const { services } = await renderApp({
-      now: parseTime('08:05'),
-      events: [runEvent(buildEvent())],
-    });
+    const { services } = await renderRun('08:05');
     await pressButton('Timeline');
 
     await tapNotification(services, 'work');
@@ -48,9 +45,8 @@ describe('a notification tap', () => {
   });
 
   it('opens "Time to leave" for a done event before the departure', async () => {
-    const { services } = await renderApp({
-      now: parseTime('08:40'),
-      events: [runEvent(buildEvent(), [15, 10, 5])],
+    const { services } = await renderRun('08:40', {
+      actualDurationsMin: [15, 10, 5],
     });
 
     await tapNotification(services, 'work');
@@ -119,7 +115,7 @@ describe('a doorby:// link', () => {
   it('opens its event', async () => {
     const { services } = await renderApp({ events });
 
-    await openLink(services, 'doorby://event/gym');
+    await emitUrl(services, 'doorby://event/gym');
 
     expect(getHeading('Gym')).toBeOnTheScreen();
   });
@@ -141,7 +137,7 @@ describe('a doorby:// link', () => {
       const { services } = await renderApp({ events });
       await pressButton('Settings');
 
-      await openLink(services, url);
+      await emitUrl(services, url);
 
       expect(getButton('Next start · Work')).toBeOnTheScreen();
     },
@@ -150,7 +146,7 @@ describe('a doorby:// link', () => {
   it('only navigates, whatever follows the id', async () => {
     const { services } = await renderApp({ events });
 
-    await openLink(services, 'doorby://event/work/start?action=delete');
+    await emitUrl(services, 'doorby://event/work/start?action=delete');
 
     expect(getHeading('Start in 42 min')).toBeOnTheScreen();
   });

@@ -1,11 +1,11 @@
 import { buildDraft } from '../../../dev/fixtures/builders';
 import { createSeededServices } from '../../../dev/fixtures/seedServices';
 import { BASE_TIME_ZONE, parseTime } from '../../../dev/fixtures/time';
-import { flushPromises } from '../../../dev/testing/launchStore';
 import {
   isStorageWrite,
   launchProcess,
-} from '../../../dev/testing/storeModel/launchProcess';
+} from '../../../dev/testing/launchProcess';
+import { flushPromises } from '../../../dev/testing/launchStore';
 import { createDraftForEditing } from '../../core/drafts/createEventDraft';
 import { findActiveEvent } from '../../core/events/eventCollection';
 import { getRunningTask } from '../../core/events/tasks';
@@ -59,18 +59,18 @@ async function simulateFourWeeks(shouldKillAfter) {
   notifier.permissionStatus = 'granted';
 
   /** Opens the app, calls runAction, relaunches after each kill, and closes the app. */
-  async function visitApp(runAction = () => {}) {
+  async function runProcess(runAction = () => {}) {
     const { store, isAlive, kill } = await launchProcess(
       services,
       shouldKillAfter,
     );
     if (!isAlive()) {
-      return visitApp(runAction);
+      return runProcess(runAction);
     }
     runAction(store.actions, store.getState().openEvents[0]);
     await flushPromises();
     if (!isAlive()) {
-      return visitApp();
+      return runProcess();
     }
     kill();
     return store.getState();
@@ -79,16 +79,16 @@ async function simulateFourWeeks(shouldKillAfter) {
   async function completeRuns(dates, startTimeText) {
     for (const date of dates) {
       clock.setCurrentTime(parseTime(startTimeText, date));
-      let state = await visitApp();
+      let state = await runProcess();
       while (findActiveEvent(state)) {
-        state = await visitApp((actions, event) =>
+        state = await runProcess((actions, event) =>
           actions.finishTask(getRunningTask(event), 'done'),
         );
       }
     }
   }
 
-  await visitApp(actions =>
+  await runProcess(actions =>
     actions.saveEvent(
       buildDraft({
         arrivalAt: parseTime('09:00', '2027-03-15'),
@@ -97,9 +97,9 @@ async function simulateFourWeeks(shouldKillAfter) {
     ),
   );
   await completeRuns(['2027-03-15', '2027-03-16'], '08:00');
-  await visitApp((actions, event) => actions.skipNextOccurrence(event.id));
+  await runProcess((actions, event) => actions.skipNextOccurrence(event.id));
   await completeRuns(['2027-03-18', '2027-03-19'], '08:00');
-  await visitApp((actions, event) =>
+  await runProcess((actions, event) =>
     actions.saveEvent({
       ...createDraftForEditing(event, BASE_TIME_ZONE),
       commuteMin: 30,
@@ -107,19 +107,19 @@ async function simulateFourWeeks(shouldKillAfter) {
   );
   await completeRuns(['2027-03-22', '2027-03-23', '2027-03-24'], '07:50');
   clock.setCurrentTime(parseTime('12:00', '2027-04-04'));
-  await visitApp();
+  await runProcess();
   await completeRuns(
     ['2027-04-05', '2027-04-06', '2027-04-07', '2027-04-08', '2027-04-09'],
     '07:50',
   );
   clock.setCurrentTime(parseTime('12:00', '2027-04-11'));
-  return { state: await visitApp(), notifier };
+  return { state: await runProcess(), notifier };
 }
 
 describe.each([
   ['with no interruption', () => false],
   ['with a restart after every write', createFirstWritePredicate()],
-])('four weeks of a weekday series %s', (_description, shouldKillAfter) => {
+])('four weeks of a weekday series %s', (_title, shouldKillAfter) => {
   let result;
 
   beforeAll(async () => {

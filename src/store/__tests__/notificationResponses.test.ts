@@ -9,7 +9,7 @@ import {
   getTaskStates,
   readStoredRecord,
   recordChangedKeys,
-} from '../../../dev/testing/storeModel/queries';
+} from '../../../dev/testing/storeQueries';
 import { createStore } from '../createStore';
 
 const RUN_SEED = { now: parseTime('08:15'), events: [runEvent(buildEvent())] };
@@ -57,7 +57,7 @@ describe.each(['done', 'extend'])('the notification action "%s"', action => {
     ],
     ['its run has stopped', actions => actions.stopRun('work')],
     ['its event is deleted', actions => actions.deleteEvent('work')],
-  ])('writes nothing once %s', async (_description, runAction) => {
+  ])('writes nothing once %s', async (_title, runAction) => {
     const { store, services } = await launchStore(RUN_SEED);
     runAction(store.actions);
     await flushPromises();

@@ -1,14 +1,13 @@
 import {
   buildDraft,
   buildEvent,
+  editEvent,
   runEvent,
 } from '../../../../dev/fixtures/builders';
-import { BASE_TIME_ZONE, parseTime } from '../../../../dev/fixtures/time';
+import { parseTime } from '../../../../dev/fixtures/time';
 import { getRunningTask } from '../../events/tasks';
 import { applyCatchUp } from '../../guidedPrep/catchUp';
 import { extendRunningTask, startEvent } from '../../guidedPrep/transitions';
-import { applyEventDraft } from '../applyEventDraft';
-import { createDraftForEditing } from '../createEventDraft';
 
 const NOW = parseTime('08:16');
 const [SHOWER, GET_DRESSED, PACK_BAG] = buildDraft().tasks;
@@ -17,17 +16,12 @@ const ACTIVE_EVENT = runEvent(buildEvent(), [15]);
 /** Shower runs from 08:16; the slots are 12, 8 and 4 minutes. */
 const SHORTENED_EVENT = applyCatchUp(startEvent(buildEvent(), NOW), [], NOW);
 
-function editEvent(event, changes) {
-  const draft = { ...createDraftForEditing(event, BASE_TIME_ZONE), ...changes };
-  return applyEventDraft(draft, event, NOW, BASE_TIME_ZONE);
-}
-
 describe('an edit of an active event', () => {
   it.each([
     ['finished and running tasks', ACTIVE_EVENT],
     ['slots that Catch up shortened', SHORTENED_EVENT],
   ])('keeps %s', (_title, event) => {
-    expect(editEvent(event, { commuteMin: 30 })).toMatchObject({
+    expect(editEvent(event, { commuteMin: 30 }, NOW)).toMatchObject({
       status: 'active',
       tasks: event.tasks,
     });
@@ -36,7 +30,11 @@ describe('an edit of an active event', () => {
   it('keeps the extension of a running task whose duration changes', () => {
     const tasks = [SHOWER, { ...GET_DRESSED, durationMin: 15 }, PACK_BAG];
 
-    const event = editEvent(extendRunningTask(ACTIVE_EVENT, NOW), { tasks });
+    const event = editEvent(
+      extendRunningTask(ACTIVE_EVENT, NOW),
+      { tasks },
+      NOW,
+    );
 
     expect(getRunningTask(event).slotEndAt).toBe(parseTime('08:32'));
   });
@@ -48,7 +46,7 @@ describe('an edit of an active event', () => {
       PACK_BAG,
     ];
 
-    expect(editEvent(SHORTENED_EVENT, { tasks }).tasks).toMatchObject([
+    expect(editEvent(SHORTENED_EVENT, { tasks }, NOW).tasks).toMatchObject([
       { slotEndAt: parseTime('08:26'), slotDurationMin: null },
       { durationMin: 6, slotDurationMin: null },
       { durationMin: 5, slotDurationMin: 4 },
@@ -56,7 +54,7 @@ describe('an edit of an active event', () => {
   });
 
   it('starts the next task if the running one is removed', () => {
-    const event = editEvent(ACTIVE_EVENT, { tasks: [SHOWER, PACK_BAG] });
+    const event = editEvent(ACTIVE_EVENT, { tasks: [SHOWER, PACK_BAG] }, NOW);
 
     expect(getRunningTask(event)).toMatchObject({
       name: 'Pack bag',
@@ -66,7 +64,8 @@ describe('an edit of an active event', () => {
 
   it('runs a task that is moved before the running one', () => {
     expect(
-      editEvent(ACTIVE_EVENT, { tasks: [SHOWER, PACK_BAG, GET_DRESSED] }).tasks,
+      editEvent(ACTIVE_EVENT, { tasks: [SHOWER, PACK_BAG, GET_DRESSED] }, NOW)
+        .tasks,
     ).toMatchObject([
       { name: 'Shower', order: 0, state: 'done' },
       { name: 'Pack bag', order: 1, state: 'running' },
@@ -79,13 +78,13 @@ describe('an edit of an active event', () => {
     ['removes', [GET_DRESSED, PACK_BAG]],
   ])('that %s a task that finished during the edit', (_title, tasks) => {
     it('keeps the finished task', () => {
-      expect(editEvent(ACTIVE_EVENT, { tasks }).tasks).toEqual(
+      expect(editEvent(ACTIVE_EVENT, { tasks }, NOW).tasks).toEqual(
         ACTIVE_EVENT.tasks,
       );
     });
 
     it('derives startAt from the tasks that are kept', () => {
-      expect(editEvent(ACTIVE_EVENT, { tasks }).startAt).toBe(
+      expect(editEvent(ACTIVE_EVENT, { tasks }, NOW).startAt).toBe(
         parseTime('08:00'),
       );
     });
@@ -99,7 +98,7 @@ describe('an edit of an active event', () => {
     (isUnattended, expected) => {
       const event = { ...runEvent(buildEvent()), isUnattended };
 
-      expect(editEvent(event, { minuteOfDay: 900 }).status).toBe(expected);
+      expect(editEvent(event, { minuteOfDay: 900 }, NOW).status).toBe(expected);
     },
   );
 });

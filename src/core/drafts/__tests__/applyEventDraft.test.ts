@@ -3,6 +3,7 @@ import {
   buildDraft,
   buildEvent,
   buildTasks,
+  editEvent,
   runEvent,
 } from '../../../../dev/fixtures/builders';
 import { BASE_TIME_ZONE, parseTime } from '../../../../dev/fixtures/time';
@@ -10,14 +11,8 @@ import { prependNextOccurrence, skipOccurrence } from '../../events/recurrence';
 import { stopEvent } from '../../guidedPrep/transitions';
 import { ALL_WEEKDAYS } from '../../time/localTime';
 import { applyEventDraft } from '../applyEventDraft';
-import { createDraftForEditing } from '../createEventDraft';
 
 const NOW = parseTime('07:00');
-
-function editEvent(event, changes, now = NOW, timeZone = BASE_TIME_ZONE) {
-  const draft = { ...createDraftForEditing(event, timeZone), ...changes };
-  return applyEventDraft(draft, event, now, timeZone);
-}
 
 describe('a new event', () => {
   it('is planned, with startAt and the id of its reminder', () => {

@@ -70,7 +70,7 @@ describe('findCommuteByTitle', () => {
   });
 
   it.each(['', 'Wor', 'Workshop'])(
-    'guesses nothing for the title %j',
+    'returns undefined for the title %j',
     title => {
       expect(findCommuteByTitle(EVENTS, title)).toBeUndefined();
     },

@@ -15,7 +15,7 @@ describe('buildCountdownNotification', () => {
     });
   });
 
-  it('says when no task follows', () => {
+  it('identifies the last task in the body', () => {
     const event = runEvent(buildEvent(), [15, 10]);
 
     expect(buildCountdownNotification(event, BASE_TIME_LOCALE).body).toBe(

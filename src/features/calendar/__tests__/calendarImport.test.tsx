@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { buildCalendarItem } from '../../../../dev/fixtures/builders';
 import { parseTime } from '../../../../dev/fixtures/time';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { getButton, getHeading } from '../../../../dev/testing/screenQueries';
 import {
   advanceTime,
   pressButton,
   pressControl,
-  runAndRender,
+  reopenApp,
   setClockTime,
 } from '../../../../dev/testing/userActions';
 import { DAY_MS, MINUTE_MS } from '../../../core/time/units';
@@ -38,7 +39,7 @@ describe('offers at 07:18', () => {
     expect(screen.root).toHaveTextContent(/First.*Second.*Last/);
   });
 
-  it('lose an item when its start passes', async () => {
+  it('exclude an item once its start passes', async () => {
     const { services } = await openImportScreen([buildCalendarItem()]);
 
     await setClockTime(services, parseTime('14:30'));
@@ -79,9 +80,7 @@ describe('offers at 07:18', () => {
       ];
     });
 
-    expect(screen.getByRole('button', { name: 'Import' })).toHaveTextContent(
-      /Dentist/,
-    );
+    expect(getButton('Import')).toHaveTextContent(/Dentist/);
   });
 });
 
@@ -97,12 +96,8 @@ describe('Import', () => {
     await pressButton('Dentist');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
-    expect(
-      screen.getByRole('button', { name: 'Date, Tomorrow' }),
-    ).toBeEnabled();
-    expect(
-      screen.getByRole('button', { name: 'Arrival time, 14:30' }),
-    ).toBeEnabled();
+    expect(getButton('Date, Tomorrow')).toBeEnabled();
+    expect(getButton('Arrival time, 14:30')).toBeEnabled();
     expect(screen.getByText('3 High Street London')).toBeOnTheScreen();
   });
 
@@ -113,7 +108,7 @@ describe('Import', () => {
       '🦷'.repeat(300),
       '🦷'.repeat(60),
     ],
-  ])('%s', async (_description, title, expectedTitle) => {
+  ])('%s', async (_title, title, expectedTitle) => {
     await openImportScreen([buildCalendarItem({ title })]);
 
     await pressButton('Import');
@@ -152,7 +147,7 @@ describe('one imported occurrence of five', () => {
 
     await pressButton('Imported');
 
-    expect(screen.getByRole('heading', { name: 'Course' })).toBeOnTheScreen();
+    expect(getHeading('Course')).toBeOnTheScreen();
   });
 
   it('is offered again after its event is deleted', async () => {
@@ -213,7 +208,7 @@ describe('unreadable calendar', () => {
     const { services } = await openImportScreen([buildCalendarItem()]);
 
     services.calendarReader.grantsPermission = false;
-    await runAndRender(() => services.device.reopenApp());
+    await reopenApp(services);
 
     expect(screen.getByText('Calendar sync is off')).toBeOnTheScreen();
   });

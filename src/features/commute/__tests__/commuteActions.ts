@@ -6,13 +6,17 @@ import {
   typeText,
 } from '../../../../dev/testing/userActions';
 
+export async function navigateToCommute() {
+  await pressButton('New event');
+  await pressButton('Estimate commute');
+}
+
 /** Opens Commute from a blank draft. The device geocoder's result defaults to HARBOUR_ROAD. */
 export async function openCommute(configureServices) {
   const { services } = await renderApp();
   services.deviceGeocoder.result = HARBOUR_ROAD;
   configureServices?.(services);
-  await pressButton('New event');
-  await pressButton('Estimate commute');
+  await navigateToCommute();
   return services;
 }
 

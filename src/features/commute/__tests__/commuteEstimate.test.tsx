@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getButton, queryButton } from '../../../../dev/testing/screenQueries';
 import {
   advanceTime,
   pressButton,
@@ -50,7 +51,7 @@ describe('estimate for 7.493 km', () => {
 
     await pressControl('radio', 'Walk');
 
-    expect(screen.getByRole('button', { name: 'Use 117 min' })).toBeEnabled();
+    expect(getButton('Use 117 min')).toBeEnabled();
     expect(deviceGeocoder.queries).toEqual(['14 harbour road']);
   });
 
@@ -64,7 +65,7 @@ describe('estimate for 7.493 km', () => {
     await pressControl('checkbox', '+5 min to park');
     await pressControl('radio', modeName);
 
-    expect(screen.getByRole('button', { name })).toBeEnabled();
+    expect(getButton(name)).toBeEnabled();
   });
 
   it('is cleared when the destination is edited', async () => {
@@ -73,7 +74,7 @@ describe('estimate for 7.493 km', () => {
 
     await typeText('Destination', '15 harbour road');
 
-    expect(screen.queryByRole('button', { name: /^Use / })).toBeNull();
+    expect(queryButton(/^Use /)).not.toBeOnTheScreen();
   });
 });
 
@@ -96,7 +97,7 @@ describe('estimate over 600 minutes', () => {
   it('has no Use button', async () => {
     await estimateDriveToParis();
 
-    expect(screen.queryByRole('button', { name: /^Use / })).toBeNull();
+    expect(queryButton(/^Use /)).not.toBeOnTheScreen();
   });
 
   it('does not label typed minutes with the unusable match', async () => {
@@ -105,7 +106,7 @@ describe('estimate over 600 minutes', () => {
     await typeText('Commute minutes', '25');
     await pressButton('Use 25 min');
 
-    expect(screen.queryByText('Rue de Rivoli, Paris')).toBeNull();
+    expect(screen.queryByText('Rue de Rivoli, Paris')).not.toBeOnTheScreen();
   });
 });
 
@@ -118,7 +119,7 @@ describe('gazetteer', () => {
 
     await typeAndAwaitSuggestions('Destination', query);
 
-    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    expect(getButton(name)).toBeOnTheScreen();
   });
 
   it('suggests the place near the current position first', async () => {
@@ -144,7 +145,7 @@ describe('gazetteer', () => {
     ).toBeOnTheScreen();
   });
 
-  it('answers a whole name within 100 km', async () => {
+  it('resolves a whole name within 100 km', async () => {
     await openCommute();
 
     await submitDestination('oxford');
@@ -153,7 +154,7 @@ describe('gazetteer', () => {
   });
 
   it.each(['12 Hill Street, Richmond, London', 'Manchester'])(
-    'leaves "%s" to the device geocoder',
+    'delegates "%s" to the device geocoder',
     async query => {
       await openCommute();
 
@@ -165,7 +166,7 @@ describe('gazetteer', () => {
     },
   );
 
-  it('answers a farther whole name if the device geocoder finds nothing', async () => {
+  it('resolves a farther whole name if the device geocoder finds nothing', async () => {
     await openCommute(({ deviceGeocoder }) => {
       deviceGeocoder.result = null;
     });
@@ -201,7 +202,7 @@ describe('typed origin', () => {
     await typeText('From', '14 harbour road');
     await submitDestination();
 
-    expect(screen.getByRole('button', { name: 'Use 0 min' })).toBeEnabled();
+    expect(getButton('Use 0 min')).toBeEnabled();
   });
 
   it('is dropped by "Start from current location"', async () => {
@@ -212,7 +213,7 @@ describe('typed origin', () => {
     await pressButton('Start from current location');
     await submitDestination();
 
-    expect(screen.getByRole('button', { name: 'Use 15 min' })).toBeEnabled();
+    expect(getButton('Use 15 min')).toBeEnabled();
   });
 });
 
@@ -235,13 +236,11 @@ describe('Use', () => {
   it('writes the minutes and the matched place into the draft', async () => {
     await applyCycleEstimate();
 
-    expect(
-      screen.getByRole('button', { name: 'Commute, 39 min' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Commute, 39 min')).toBeOnTheScreen();
     expect(screen.getByText('14 Harbour Road, London')).toBeOnTheScreen();
   });
 
-  it('stores the label, mode and minutes, and no coordinate', async () => {
+  it('stores the label, mode and minutes', async () => {
     const services = await applyCycleEstimate();
 
     const storedText = await saveAndReadStorage(services);
@@ -251,6 +250,13 @@ describe('Use', () => {
     );
     expect(storedText).toContain('"travelMode":"cycle"');
     expect(storedText).toContain('"commuteMin":39');
+  });
+
+  it('stores no coordinate', async () => {
+    const services = await applyCycleEstimate();
+
+    const storedText = await saveAndReadStorage(services);
+
     expect(storedText).not.toMatch(/"lat"|"lng"|\b51\.5|-0\.[01]/);
   });
 });

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { getButton } from '../../../../dev/testing/screenQueries';
 import {
   advanceTime,
   pressButton,
+  reopenApp,
   runAndRender,
   typeText,
 } from '../../../../dev/testing/userActions';
@@ -21,7 +23,7 @@ function resolvePendingCalls(gate) {
   return runAndRender(() => gate.setMode('succeed'));
 }
 
-describe('before an answer', () => {
+describe('before a result', () => {
   it('stays idle when a blank destination is submitted', async () => {
     await openCommute();
 
@@ -91,7 +93,7 @@ describe('8 s timeout', () => {
   );
 });
 
-describe('late answer', () => {
+describe('late result', () => {
   it('is discarded after the timeout', async () => {
     const { deviceGeocoder } = await startPendingLookup();
     await advanceTime(8000);
@@ -130,7 +132,7 @@ describe('late answer', () => {
     await resolvePendingCalls(deviceGeocoder.gate);
 
     expect(screen.getByLabelText('Commute minutes')).toHaveDisplayValue('25');
-    expect(screen.getByRole('button', { name: 'Use 25 min' })).toBeEnabled();
+    expect(getButton('Use 25 min')).toBeEnabled();
   });
 
   it('does not change the draft after Commute has closed', async () => {
@@ -140,9 +142,7 @@ describe('late answer', () => {
 
     await resolvePendingCalls(deviceGeocoder.gate);
 
-    expect(
-      screen.getByRole('button', { name: 'Commute, 25 min' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Commute, 25 min')).toBeOnTheScreen();
   });
 });
 
@@ -188,7 +188,7 @@ describe('failed lookup', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('button', { name: 'Use 15 min' })).toBeEnabled();
+    expect(getButton('Use 15 min')).toBeEnabled();
   });
 });
 
@@ -221,9 +221,11 @@ describe('no location access', () => {
     });
 
     services.locator.access = 'granted';
-    await runAndRender(() => services.device.reopenApp());
+    await reopenApp(services);
 
-    expect(screen.queryByText(/isn't allowed to use your location/)).toBeNull();
+    expect(
+      screen.queryByText(/isn't allowed to use your location/),
+    ).not.toBeOnTheScreen();
   });
 });
 
@@ -234,7 +236,7 @@ describe('offline', () => {
     );
   }
 
-  it('fails for a place that the gazetteer knows', async () => {
+  it('fails for a place in the gazetteer', async () => {
     await openCommuteOffline();
 
     await submitDestination('Oxford');
@@ -248,6 +250,6 @@ describe('offline', () => {
     await runAndRender(() => connectivityMonitor.setOnline(true));
     await submitDestination();
 
-    expect(screen.getByRole('button', { name: 'Use 15 min' })).toBeEnabled();
+    expect(getButton('Use 15 min')).toBeEnabled();
   });
 });

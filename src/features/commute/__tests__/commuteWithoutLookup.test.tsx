@@ -7,21 +7,20 @@ import { GYM_EVENT } from '../../../../dev/fixtures/samples';
 import { parseTime } from '../../../../dev/fixtures/time';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {
+  openBlankEditor,
+  openNextEventEditor,
+} from '../../../../dev/testing/screenNavigation';
+import { getButton, queryButton } from '../../../../dev/testing/screenQueries';
+import {
   advanceTime,
   enterMinutes,
-  openNextEventEditor,
   pressButton,
   setClockTime,
   typeText,
 } from '../../../../dev/testing/userActions';
 import { faBicycle } from '../../../components/ui/icons';
 import gazetteer from '../../../data/gazetteer/gazetteer.json';
-import { openCommute } from './commuteActions';
-
-async function navigateToCommute() {
-  await pressButton('New event');
-  await pressButton('Estimate commute');
-}
+import { navigateToCommute, openCommute } from './commuteActions';
 
 // The parsed gazetteer is cached per test file, so no other test here may load it.
 describe('gazetteer', () => {
@@ -30,8 +29,7 @@ describe('gazetteer', () => {
     const countParses = () =>
       parseSpy.mock.calls.filter(([text]) => text === gazetteer.regionsJson)
         .length;
-    await renderApp();
-    await pressButton('New event');
+    await openBlankEditor();
     await advanceTime(1000);
     const countInEditor = countParses();
 
@@ -53,7 +51,7 @@ describe('typed minutes', () => {
 
     await typeText('Commute minutes', text);
 
-    expect(screen.getByRole('button', { name })).toBeEnabled();
+    expect(getButton(name)).toBeEnabled();
   });
 
   it.each([
@@ -65,7 +63,7 @@ describe('typed minutes', () => {
     await typeText('Commute minutes', text);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
-    expect(screen.queryByRole('button', { name: /^Use / })).toBeNull();
+    expect(queryButton(/^Use /)).not.toBeOnTheScreen();
   });
 
   it('take the typed destination into the draft', async () => {
@@ -88,9 +86,7 @@ describe('typed minutes', () => {
     await pressButton('Back');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Spin class');
-    expect(
-      screen.getByRole('button', { name: 'Commute, 15 min' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Commute, 15 min')).toBeOnTheScreen();
   });
 
   it("stay when another event's start time passes", async () => {
@@ -124,9 +120,7 @@ describe('recent destinations', () => {
 
     await pressButton('Riverside Leisure Centre');
 
-    expect(
-      screen.getByRole('button', { name: 'Commute, 15 min' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Commute, 15 min')).toBeOnTheScreen();
   });
 
   it('list a shared destination once, with the minutes of the newer event', async () => {
@@ -134,9 +128,7 @@ describe('recent destinations', () => {
 
     await navigateToCommute();
 
-    expect(screen.getByRole('button', { name: 'Office' })).toHaveTextContent(
-      /25 min/,
-    );
+    expect(getButton('Office')).toHaveTextContent(/25 min/);
   });
 
   it('offer the minutes last saved in an edit of the older event', async () => {
@@ -148,9 +140,7 @@ describe('recent destinations', () => {
 
     await navigateToCommute();
 
-    expect(screen.getByRole('button', { name: 'Office' })).toHaveTextContent(
-      /35 min/,
-    );
+    expect(getButton('Office')).toHaveTextContent(/35 min/);
   });
 });
 

@@ -7,6 +7,10 @@ import { GYM_EVENT } from '../../../../dev/fixtures/samples';
 import { parseTime } from '../../../../dev/fixtures/time';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {
+  openBlankEditor,
+  openNextEventEditor,
+} from '../../../../dev/testing/screenNavigation';
+import {
   getButton,
   getHeading,
   getVisibleText,
@@ -14,16 +18,10 @@ import {
 import {
   enterArrivalTime,
   enterMinutes,
-  openNextEventEditor,
   pressButton,
   pressControl,
   typeText,
 } from '../../../../dev/testing/userActions';
-
-async function openBlankEditor(seed) {
-  await renderApp(seed);
-  await pressButton('New event');
-}
 
 /** Enters "Dentist": arrive 10:00; Shower 15; buffer 10; no commute. */
 async function enterDentistDraft(seed) {
@@ -87,7 +85,7 @@ describe('validation', () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
-  it('points to each missing field on Save', async () => {
+  it('shows an error at each missing field on Save', async () => {
     await openBlankEditor();
 
     await pressButton('Save');
@@ -207,7 +205,7 @@ describe('Save', () => {
 });
 
 describe('Back', () => {
-  it('closes an unedited draft without a question', async () => {
+  it('closes an unedited draft without confirmation', async () => {
     await openBlankEditor();
 
     await pressButton('Back');

@@ -3,11 +3,10 @@ import {
   buildEvent,
   buildPlannedEvents,
   buildRoutine,
-  runEvent,
 } from '../../../../dev/fixtures/builders';
 import { GYM_EVENT, PAST_EVENTS } from '../../../../dev/fixtures/samples';
 import { parseTime } from '../../../../dev/fixtures/time';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { renderApp, renderRun } from '../../../../dev/testing/renderApp';
 import {
   getButton,
   getCountdownText,
@@ -17,7 +16,7 @@ import {
 } from '../../../../dev/testing/screenQueries';
 import {
   pressButton,
-  runAndRender,
+  reopenApp,
   setClockTime,
 } from '../../../../dev/testing/userActions';
 
@@ -48,10 +47,7 @@ describe('"Next start" banner', () => {
   });
 
   it('resumes a run whose countdown continued behind Home', async () => {
-    const { services } = await renderApp({
-      now: parseTime('08:01'),
-      events: [runEvent(buildEvent())],
-    });
+    const { services } = await renderRun('08:01');
     await pressButton('Timeline');
     await pressButton('Back');
     await setClockTime(services, parseTime('08:06'));
@@ -125,7 +121,7 @@ describe('event list', () => {
     const { services } = await renderApp({ events: [GYM_EVENT] });
 
     services.device.is24HourClock = false;
-    await runAndRender(() => services.device.reopenApp());
+    await reopenApp(services);
 
     expect(getButton('Gym')).toHaveTextContent(/5:25 PM.*Arrive 6:00 PM/);
   });
@@ -134,7 +130,7 @@ describe('event list', () => {
     const { services } = await renderApp({ events: [buildEvent()] });
 
     services.clock.setTimeZone('Europe/Paris');
-    await runAndRender(() => services.device.reopenApp());
+    await reopenApp(services);
 
     expect(getButton('Work')).toHaveTextContent(/09:00.*Arrive 10:00/);
   });
@@ -198,7 +194,7 @@ describe('notification banners', () => {
     });
 
     services.notifier.permissionStatus = 'granted';
-    await runAndRender(() => services.device.reopenApp());
+    await reopenApp(services);
 
     expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
   });
@@ -219,7 +215,7 @@ describe('notification banners', () => {
     });
 
     services.notifier.hasExactAlarms = true;
-    await runAndRender(() => services.device.reopenApp());
+    await reopenApp(services);
 
     expect(queryButton('Allow alarms')).not.toBeOnTheScreen();
   });

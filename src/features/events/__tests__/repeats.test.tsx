@@ -3,6 +3,7 @@ import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
 import { WORK_SERIES } from '../../../../dev/fixtures/samples';
 import { parseTime } from '../../../../dev/fixtures/time';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { openNextEventEditor } from '../../../../dev/testing/screenNavigation';
 import {
   getButton,
   getHeading,
@@ -11,7 +12,6 @@ import {
   queryHeading,
 } from '../../../../dev/testing/screenQueries';
 import {
-  openNextEventEditor,
   pressButton,
   pressControl,
   setClockTime,

@@ -89,7 +89,7 @@ describe('a run in overrun', () => {
   });
 });
 
-describe('a run that shorter slots cannot bring back on time', () => {
+describe('a run that is late even with the shortest slots', () => {
   it('offers the pending tasks to skip instead of Apply', async () => {
     await openCatchUp('08:38');
 

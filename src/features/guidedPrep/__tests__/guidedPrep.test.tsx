@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
+import { buildEvent } from '../../../../dev/fixtures/builders';
 import { parseTime } from '../../../../dev/fixtures/time';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { renderApp, renderRun } from '../../../../dev/testing/renderApp';
 import {
   getButton,
   getCountdownText,
@@ -9,20 +9,13 @@ import {
   getTextContent,
   queryButton,
 } from '../../../../dev/testing/screenQueries';
+import { recordChangedKeys } from '../../../../dev/testing/storeQueries';
 import {
   advanceTime,
   pressButton,
   setClockTime,
 } from '../../../../dev/testing/userActions';
 import { LIGHT_COLORS } from '../../../theme';
-
-/** Opens the app at timeText on a run of the base event that started at 08:00. */
-function renderRun(timeText, actualDurationsMin = []) {
-  return renderApp({
-    now: parseTime(timeText),
-    events: [runEvent(buildEvent(), actualDurationsMin)],
-  });
-}
 
 function getLeaveCountdown() {
   return screen.getByTestId('leave-countdown');
@@ -36,7 +29,7 @@ describe('the running task', () => {
   });
 
   it('has its position in the progress bar', async () => {
-    await renderRun('08:16', [15]);
+    await renderRun('08:16', { actualDurationsMin: [15] });
 
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({
       now: 1,
@@ -44,7 +37,7 @@ describe('the running task', () => {
     });
   });
 
-  it('never advances by itself', async () => {
+  it('never advances automatically', async () => {
     const { services } = await renderRun('08:05');
 
     await setClockTime(services, parseTime('08:31'));
@@ -76,13 +69,13 @@ describe('the running task', () => {
 
 describe('leave countdown', () => {
   it('shows the minutes and seconds until the leave time', async () => {
-    await renderRun('08:17:36', [15]);
+    await renderRun('08:17:36', { actualDurationsMin: [15] });
 
     expect(getLeaveCountdown()).toHaveTextContent('22m 24s');
   });
 
   it('shows "Leave now" in red after the leave time', async () => {
-    await renderRun('08:41', [15, 10]);
+    await renderRun('08:41', { actualDurationsMin: [15, 10] });
 
     expect(getLeaveCountdown()).toHaveTextContent('Leave now');
     expect(getLeaveCountdown()).toHaveStyle({ color: LIGHT_COLORS.red });
@@ -137,7 +130,7 @@ describe('Undo', () => {
   });
 
   it('returns from "Time to leave" to the last task', async () => {
-    await renderRun('08:27', [15, 10]);
+    await renderRun('08:27', { actualDurationsMin: [15, 10] });
     await pressButton('Done');
 
     await pressButton('Undo');
@@ -163,7 +156,7 @@ describe('Stop', () => {
   ])(
     'at %s returns to Home with the status %s',
     async (timeText, expectedStatus) => {
-      await renderRun(timeText, [15]);
+      await renderRun(timeText, { actualDurationsMin: [15] });
       await pressButton('Stop');
 
       await pressButton('Stop and reset');
@@ -173,7 +166,7 @@ describe('Stop', () => {
   );
 
   it('makes the next run begin with the first task', async () => {
-    await renderRun('08:20', [15]);
+    await renderRun('08:20', { actualDurationsMin: [15] });
     await pressButton('Stop');
     await pressButton('Stop and reset');
 
@@ -207,8 +200,7 @@ describe('a countdown tick', () => {
 
   it('writes nothing, also across a minute boundary', async () => {
     const { services } = await renderRun('08:05:58');
-    const writtenKeys = [];
-    services.storage.subscribeToChanges(key => writtenKeys.push(key));
+    const writtenKeys = recordChangedKeys(services);
 
     await advanceTime(4000);
 

@@ -7,7 +7,7 @@ import {
 } from '../../../../dev/fixtures/builders';
 import { WORK_SERIES } from '../../../../dev/fixtures/samples';
 import { parseTime } from '../../../../dev/fixtures/time';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { renderApp, renderRun } from '../../../../dev/testing/renderApp';
 import {
   getButton,
   getHeading,
@@ -144,10 +144,7 @@ describe('"How it went"', () => {
   }
 
   it('compares each task with its plan', async () => {
-    await renderApp({
-      now: parseTime('08:28'),
-      events: [runEvent(buildEvent(), [18, 9])],
-    });
+    await renderRun('08:28', { actualDurationsMin: [18, 9] });
 
     await pressButton('Skip');
 

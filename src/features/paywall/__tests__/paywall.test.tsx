@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlannedEvents } from '../../../../dev/fixtures/builders';
 import { relaunchApp, renderApp } from '../../../../dev/testing/renderApp';
+import { getButton, getHeading } from '../../../../dev/testing/screenQueries';
 import {
   advanceTime,
   enterMinutes,
@@ -54,7 +55,7 @@ describe('offer', () => {
   it('disables Subscribe while the price loads', async () => {
     await openPaywall(({ billing }) => billing.gate.setMode('hang'));
 
-    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+    expect(getButton('Subscribe')).toBeDisabled();
   });
 
   it('reports the price as unavailable after 15 s', async () => {
@@ -84,7 +85,7 @@ describe('offer', () => {
 
     await pressControl('link', linkName);
 
-    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+    expect(getHeading(name)).toBeOnTheScreen();
   });
 });
 
@@ -173,34 +174,37 @@ describe('Restore', () => {
   });
 });
 
-describe.each(['Subscribe', 'Restore'])('%s with a faulty store', name => {
-  it('is still busy after 14999 ms', async () => {
-    await startHangingTransaction(name);
+describe.each(['Subscribe', 'Restore'])(
+  '%s with an unreachable store',
+  name => {
+    it('is still busy after 14999 ms', async () => {
+      await startHangingTransaction(name);
 
-    await advanceTime(14_999);
+      await advanceTime(14_999);
 
-    expect(screen.getByRole('button', { name })).toBeBusy();
-  });
+      expect(getButton(name)).toBeBusy();
+    });
 
-  it('offers a retry at 15 s', async () => {
-    await startHangingTransaction(name);
+    it('offers a retry at 15 s', async () => {
+      await startHangingTransaction(name);
 
-    await advanceTime(15_000);
+      await advanceTime(15_000);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/try again/);
-    expect(screen.getByRole('button', { name })).toBeEnabled();
-  });
+      expect(screen.getByRole('alert')).toHaveTextContent(/try again/);
+      expect(getButton(name)).toBeEnabled();
+    });
 
-  it('offers a retry after a failure', async () => {
-    const { billing } = await openPaywall();
-    billing.gate.setMode('fail');
+    it('offers a retry after a failure', async () => {
+      const { billing } = await openPaywall();
+      billing.gate.setMode('fail');
 
-    await pressButton(name);
+      await pressButton(name);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/try again/);
-    expect(screen.getByRole('button', { name })).toBeEnabled();
-  });
-});
+      expect(screen.getByRole('alert')).toHaveTextContent(/try again/);
+      expect(getButton(name)).toBeEnabled();
+    });
+  },
+);
 
 describe('draft blocked by the event cap', () => {
   async function saveFourthEvent() {
@@ -216,8 +220,8 @@ describe('draft blocked by the event cap', () => {
   it('opens Paywall before the commute prompt', async () => {
     await saveFourthEvent();
 
-    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
-    expect(screen.queryByText('How long to get there?')).toBeNull();
+    expect(getButton('Subscribe')).toBeEnabled();
+    expect(screen.queryByText('How long to get there?')).not.toBeOnTheScreen();
   });
 
   it('is intact after Close', async () => {
@@ -227,9 +231,7 @@ describe('draft blocked by the event cap', () => {
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Brunch');
     expect(screen.getByLabelText('Task 1 name')).toHaveDisplayValue('Shower');
-    expect(
-      screen.getByRole('button', { name: 'Buffer, 25 min' }),
-    ).toBeEnabled();
+    expect(getButton('Buffer, 25 min')).toBeEnabled();
   });
 
   it('saves after a purchase', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ROUTINES } from '../../../../dev/fixtures/samples';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { openBlankEditor } from '../../../../dev/testing/screenNavigation';
+import { getButton, getTaskNames } from '../../../../dev/testing/screenQueries';
 import {
   pressButton,
   pressReturn,
@@ -8,26 +9,14 @@ import {
   typeText,
 } from '../../../../dev/testing/userActions';
 
-async function openEventEditor(seed) {
-  const app = await renderApp(seed);
-  await pressButton('New event');
-  return app;
-}
-
 async function selectRoutine(name) {
   await pressButton('Use a routine');
   await pressButton(name);
 }
 
-function getTaskNames() {
-  return screen
-    .queryAllByLabelText(/^Task \d+ name$/)
-    .map(input => input.props.value);
-}
-
 describe('routine picker', () => {
   it("replaces another routine's unedited tasks without asking", async () => {
-    await openEventEditor({ routines: ROUTINES });
+    await openBlankEditor({ routines: ROUTINES });
     await selectRoutine('Weekday morning');
 
     await selectRoutine('Swim club');
@@ -40,19 +29,19 @@ describe('routine picker', () => {
     ['Cancel', ['Shower']],
   ])(
     'asks before replacing edited tasks, and %s leaves %j',
-    async (answer, expectedNames) => {
-      await openEventEditor({ routines: ROUTINES });
+    async (buttonName, expectedNames) => {
+      await openBlankEditor({ routines: ROUTINES });
       await pressButton('Add Shower');
       await selectRoutine('Swim club');
 
-      await pressButton(answer);
+      await pressButton(buttonName);
 
       expect(getTaskNames()).toEqual(expectedNames);
     },
   );
 
   it("leaves the routine unchanged when the event's tasks are edited", async () => {
-    await openEventEditor({ routines: ROUTINES });
+    await openBlankEditor({ routines: ROUTINES });
     await typeText('Title', 'Gala');
     await selectRoutine('Swim club');
 
@@ -62,13 +51,11 @@ describe('routine picker', () => {
     await pressButton('Back');
     await pressButton('Routines');
 
-    expect(screen.getByRole('button', { name: 'Swim club' })).toHaveTextContent(
-      /3 tasks · 15 min/,
-    );
+    expect(getButton('Swim club')).toHaveTextContent(/3 tasks · 15 min/);
   });
 
   it('applies a premium routine for a Pro user', async () => {
-    await openEventEditor({ isPro: true });
+    await openBlankEditor({ isPro: true });
 
     await selectRoutine('Job interview');
 
@@ -76,7 +63,7 @@ describe('routine picker', () => {
   });
 
   it('leads a free user from a premium routine to Paywall', async () => {
-    await openEventEditor();
+    await openBlankEditor();
 
     await selectRoutine('Job interview');
 
@@ -86,7 +73,7 @@ describe('routine picker', () => {
   });
 
   it('leaves the tasks unchanged after Paywall is closed', async () => {
-    await openEventEditor();
+    await openBlankEditor();
     await pressButton('Add Shower');
     await selectRoutine('Job interview');
 
@@ -98,7 +85,7 @@ describe('routine picker', () => {
 
 describe('"Save as routine"', () => {
   async function enterDraft() {
-    const app = await openEventEditor();
+    const app = await openBlankEditor();
     await typeText('Title', 'Brunch');
     await pressButton('Add Shower');
     await pressButton('Add Pack bag');

@@ -9,7 +9,7 @@ import {
   launchStore,
   relaunchStore,
 } from '../../../../dev/testing/launchStore';
-import { getEvent } from '../../../../dev/testing/storeModel/queries';
+import { getEvent } from '../../../../dev/testing/storeQueries';
 
 describe('the event cap', () => {
   it.each([
@@ -36,7 +36,7 @@ describe('the event cap', () => {
     ).toBe('capExceeded');
   });
 
-  it('admits only one of two concurrent saves for the last slot', async () => {
+  it('accepts only one of two concurrent saves for the last slot', async () => {
     const { store } = await launchStore({ events: buildPlannedEvents(2) });
     const drafts = [buildDraft(), buildDraft({ id: 'office' })];
 

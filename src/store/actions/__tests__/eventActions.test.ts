@@ -15,7 +15,7 @@ import {
   getStatusesById,
   getStoredKeys,
   readStoredRecord,
-} from '../../../../dev/testing/storeModel/queries';
+} from '../../../../dev/testing/storeQueries';
 
 describe('saveEvent', () => {
   it('has written the event when it resolves', async () => {

@@ -11,7 +11,7 @@ import {
 import {
   getEvent,
   getStatusesById,
-} from '../../../../dev/testing/storeModel/queries';
+} from '../../../../dev/testing/storeQueries';
 
 const SCHOOL_EVENT = buildEvent({
   id: 'school',
@@ -200,7 +200,7 @@ describe('an abandoned run', () => {
     },
   );
 
-  it('that started by itself is missed at arrivalAt', async () => {
+  it('that started automatically is missed at arrivalAt', async () => {
     const { store, services } = await launchStore({
       now: parseTime('08:00'),
       events: [buildEvent()],

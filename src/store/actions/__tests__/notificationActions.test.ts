@@ -4,7 +4,7 @@ import {
   flushPromises,
   launchStore,
 } from '../../../../dev/testing/launchStore';
-import { getPendingTimesById } from '../../../../dev/testing/storeModel/queries';
+import { getPendingTimesById } from '../../../../dev/testing/storeQueries';
 
 async function saveAndRefusePermission() {
   const app = await launchStore();

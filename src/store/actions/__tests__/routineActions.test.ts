@@ -14,7 +14,7 @@ import {
 import {
   getEvent,
   recordChangedKeys,
-} from '../../../../dev/testing/storeModel/queries';
+} from '../../../../dev/testing/storeQueries';
 import { BUILT_IN_ROUTINES } from '../../../data/builtInRoutines';
 
 const SHORTER_ROUTINE = {

@@ -15,7 +15,7 @@ import {
   getPendingTimesById,
   getStoredKeys,
   readStoredRecord,
-} from '../../../../dev/testing/storeModel/queries';
+} from '../../../../dev/testing/storeQueries';
 
 function launchWithAllData() {
   return launchStore({
@@ -81,10 +81,20 @@ describe('deleteAllData', () => {
     expect(services.widgetWriter.content).toEqual({ entries: [] });
   });
 
-  it('removes an unreadable event but no key of another module', async () => {
+  it('removes an unreadable event', async () => {
+    const { store, services } = await launchStore({
+      configureServices: ({ storage }) => storage.items.set('event:work', '{'),
+    });
+
+    await store.actions.deleteAllData();
+
+    expect(getStoredKeys(services)).toEqual([]);
+  });
+
+  it('keeps the key of another module', async () => {
     const { store, services } = await launchStore({
       configureServices: ({ storage }) =>
-        storage.items.set('event:work', '{').set('otherModule', 'true'),
+        storage.items.set('otherModule', 'true'),
     });
 
     await store.actions.deleteAllData();

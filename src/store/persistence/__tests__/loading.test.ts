@@ -7,14 +7,14 @@ import { WORK_SERIES } from '../../../../dev/fixtures/samples';
 import { createSeededServices } from '../../../../dev/fixtures/seedServices';
 import { parseTime } from '../../../../dev/fixtures/time';
 import {
-  flushPromises,
-  launchStore,
-  launchStoreOn,
-} from '../../../../dev/testing/launchStore';
-import {
   isStorageWrite,
   launchProcess,
-} from '../../../../dev/testing/storeModel/launchProcess';
+} from '../../../../dev/testing/launchProcess';
+import {
+  flushPromises,
+  launchStore,
+  launchStoreWithServices,
+} from '../../../../dev/testing/launchStore';
 import {
   getPendingTimesById,
   getStatusesById,
@@ -22,7 +22,7 @@ import {
   readStoredEvents,
   readStoredRecord,
   recordChangedKeys,
-} from '../../../../dev/testing/storeModel/queries';
+} from '../../../../dev/testing/storeQueries';
 
 /** At 10:00 the stored event is missed, so a successful load causes a write. */
 function launchWithReadMode(mode) {
@@ -142,11 +142,11 @@ describe('the history', () => {
     expect(pastEvents.at(-1).id).toBe('past-199');
   });
 
-  it('loses the records of older events at launch', async () => {
+  it('removes the records of older events at launch', async () => {
     const services = createSeededServices({ events });
     const changedKeys = recordChangedKeys(services);
 
-    await launchStoreOn(services);
+    await launchStoreWithServices(services);
 
     expect(changedKeys).toEqual(['event:past-200', 'event:past-201']);
   });
@@ -180,7 +180,7 @@ describe('a kill between the two writes that continue a series', () => {
   it('leaves one open occurrence after the next launch', async () => {
     const services = await launchKilledProcess();
 
-    const { store } = await launchStoreOn(services);
+    const { store } = await launchStoreWithServices(services);
 
     expect(getStatusesById(store)).toEqual({
       work: 'missed',

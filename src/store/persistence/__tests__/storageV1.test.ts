@@ -5,11 +5,11 @@ import {
   getEvent,
   getStatusesById,
   readStoredRecord,
-} from '../../../../dev/testing/storeModel/queries';
+} from '../../../../dev/testing/storeQueries';
 import { getRunningTask } from '../../../core/events/tasks';
 
 // The fixture is data that released versions have written, so it never changes.
-function launchOnFixture() {
+function launchWithFixture() {
   return launchStore({
     now: parseTime('08:30'),
     configureServices({ billing, storage }) {
@@ -23,7 +23,7 @@ function launchOnFixture() {
 
 describe('stored data of schema version 1', () => {
   it('has no unreadable record', async () => {
-    const { store } = await launchOnFixture();
+    const { store } = await launchWithFixture();
 
     expect(store.getState()).toMatchObject({
       loadStatus: 'ready',
@@ -32,7 +32,7 @@ describe('stored data of schema version 1', () => {
   });
 
   it('opens every event except the cancelled one', async () => {
-    const { store } = await launchOnFixture();
+    const { store } = await launchWithFixture();
 
     expect(getStatusesById(store)).toEqual({
       work: 'active',
@@ -46,7 +46,7 @@ describe('stored data of schema version 1', () => {
   it.each(['work', 'school', 'school-1', 'flight', 'dentist'])(
     'keeps every field of the event "%s"',
     async eventId => {
-      const { store, services } = await launchOnFixture();
+      const { store, services } = await launchWithFixture();
 
       expect(getEvent(store, eventId)).toMatchObject(
         readStoredRecord(services, `event:${eventId}`),
@@ -55,7 +55,7 @@ describe('stored data of schema version 1', () => {
   );
 
   it('keeps every field of the routine, the settings and the entitlement', async () => {
-    const { store, services } = await launchOnFixture();
+    const { store, services } = await launchWithFixture();
 
     expect(store.getState()).toMatchObject({
       routines: [readStoredRecord(services, 'routine:morning')],
@@ -75,7 +75,7 @@ describe('stored data of schema version 1', () => {
   });
 
   it('is not rewritten by opening it', async () => {
-    const { services } = await launchOnFixture();
+    const { services } = await launchWithFixture();
 
     const records = [...services.storage.items].map(([key, json]) => [
       key,
@@ -89,7 +89,7 @@ describe('stored data of schema version 1', () => {
   });
 
   it('resumes the active run in its shortened slot', async () => {
-    const { store } = await launchOnFixture();
+    const { store } = await launchWithFixture();
 
     expect(getRunningTask(getEvent(store))).toMatchObject({
       name: 'Get dressed',
@@ -98,7 +98,7 @@ describe('stored data of schema version 1', () => {
   });
 
   it('continues the series', async () => {
-    const { store, services } = await launchOnFixture();
+    const { store, services } = await launchWithFixture();
 
     services.clock.setCurrentTime(parseTime('08:30', '2027-01-12'));
 

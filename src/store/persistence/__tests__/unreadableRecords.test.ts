@@ -9,7 +9,7 @@ import {
   getEvent,
   getStatusesById,
   getStoredKeys,
-} from '../../../../dev/testing/storeModel/queries';
+} from '../../../../dev/testing/storeQueries';
 
 const NEWER_RECORD = '{"schemaVersion":2}';
 
@@ -36,7 +36,7 @@ describe.each([
     'an active status but no running task',
     serializeFlight({ status: 'active' }),
   ],
-])('an event record with %s', (_description, json) => {
+])('an event record with %s', (_title, json) => {
   it('is reported while the other records load', async () => {
     const { store } = await launchWithItem('event:flight', json, {
       events: [buildEvent()],

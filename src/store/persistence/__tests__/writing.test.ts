@@ -1,34 +1,21 @@
 import {
   buildDraft,
-  buildEvent,
   buildShowerHistory,
-  runEvent,
 } from '../../../../dev/fixtures/builders';
 import { GYM_EVENT } from '../../../../dev/fixtures/samples';
-import { parseTime } from '../../../../dev/fixtures/time';
 import {
   flushPromises,
-  launchStore,
+  launchDuringRun,
 } from '../../../../dev/testing/launchStore';
 import {
   getTaskStates,
   readStoredRecord,
   recordChangedKeys,
-} from '../../../../dev/testing/storeModel/queries';
+} from '../../../../dev/testing/storeQueries';
 
 const SHOWER = { id: 'task-0', eventId: 'work' };
 const GET_DRESSED = { id: 'task-1', eventId: 'work' };
-
-function launchDuringRun() {
-  return launchStore({
-    now: parseTime('08:05'),
-    events: [
-      runEvent(buildEvent()),
-      GYM_EVENT,
-      ...buildShowerHistory([15, 15]),
-    ],
-  });
-}
+const OTHER_EVENTS = [GYM_EVENT, ...buildShowerHistory([15, 15])];
 
 function getStoredTaskStates(services) {
   return readStoredRecord(services, 'event:work').tasks.map(task => task.state);
@@ -42,7 +29,7 @@ describe('a tap', () => {
     ['Save', actions => actions.saveEvent(buildDraft({ title: 'Office' }))],
     ['Delete', actions => actions.deleteEvent('work')],
   ])('on %s writes one record', async (_label, runAction) => {
-    const { store, services } = await launchDuringRun();
+    const { store, services } = await launchDuringRun(OTHER_EVENTS);
     const changedKeys = recordChangedKeys(services);
 
     runAction(store.actions);
@@ -54,7 +41,7 @@ describe('a tap', () => {
 
 describe('a countdown tick', () => {
   it('writes nothing, even across a minute boundary', async () => {
-    const { services } = await launchDuringRun();
+    const { services } = await launchDuringRun(OTHER_EVENTS);
     const changedKeys = recordChangedKeys(services);
 
     await jest.advanceTimersByTimeAsync(61_000);
@@ -70,7 +57,7 @@ describe('a countdown tick', () => {
     ['notifier', 'setCountdown'],
     ['widgetWriter', 'writeContent'],
   ])('does not call %s.%s', async (serviceName, methodName) => {
-    const { services } = await launchDuringRun();
+    const { services } = await launchDuringRun(OTHER_EVENTS);
     const method = jest.spyOn(services[serviceName], methodName);
 
     await jest.advanceTimersByTimeAsync(61_000);
@@ -79,7 +66,7 @@ describe('a countdown tick', () => {
   });
 
   it('notifies no listener within a minute', async () => {
-    const { store } = await launchDuringRun();
+    const { store } = await launchDuringRun(OTHER_EVENTS);
     const listener = jest.fn();
     store.subscribe(listener);
 
@@ -91,7 +78,7 @@ describe('a countdown tick', () => {
 
 describe('a failed write in Guided Prep', () => {
   async function finishTaskWithFailingStorage() {
-    const app = await launchDuringRun();
+    const app = await launchDuringRun(OTHER_EVENTS);
     app.services.storage.writeGate.setMode('fail');
     app.store.actions.finishTask(SHOWER, 'done');
     await flushPromises();

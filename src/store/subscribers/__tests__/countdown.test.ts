@@ -1,18 +1,10 @@
-import { buildEvent, runEvent } from '../../../../dev/fixtures/builders';
 import { parseTime } from '../../../../dev/fixtures/time';
 import {
   flushPromises,
-  launchStore,
+  launchDuringRun,
 } from '../../../../dev/testing/launchStore';
 
 describe('the Android countdown', () => {
-  function launchDuringRun() {
-    return launchStore({
-      now: parseTime('08:05'),
-      events: [runEvent(buildEvent())],
-    });
-  }
-
   it('counts down to the end of the running task', async () => {
     const { services } = await launchDuringRun();
 

@@ -7,13 +7,13 @@ import {
 import { WORK_SERIES } from '../../../../dev/fixtures/samples';
 import { createSeededServices } from '../../../../dev/fixtures/seedServices';
 import { BASE_TIME_ZONE, parseTime } from '../../../../dev/fixtures/time';
+import { launchProcess } from '../../../../dev/testing/launchProcess';
 import {
   flushPromises,
   launchStore,
   relaunchStore,
 } from '../../../../dev/testing/launchStore';
-import { launchProcess } from '../../../../dev/testing/storeModel/launchProcess';
-import { getPendingTimesById } from '../../../../dev/testing/storeModel/queries';
+import { getPendingTimesById } from '../../../../dev/testing/storeQueries';
 import { createDraftForEditing } from '../../../core/drafts/createEventDraft';
 
 const PLANNED_TIMES = {

@@ -2,12 +2,12 @@ import { buildDraft, buildEvent } from '../../../../dev/fixtures/builders';
 import { WORK_SERIES } from '../../../../dev/fixtures/samples';
 import { createSeededServices } from '../../../../dev/fixtures/seedServices';
 import { parseTime } from '../../../../dev/fixtures/time';
+import { launchProcess } from '../../../../dev/testing/launchProcess';
 import {
   flushPromises,
   launchStore,
 } from '../../../../dev/testing/launchStore';
-import { launchProcess } from '../../../../dev/testing/storeModel/launchProcess';
-import { getPendingTimesById } from '../../../../dev/testing/storeModel/queries';
+import { getPendingTimesById } from '../../../../dev/testing/storeQueries';
 
 async function saveWithGateMode(serviceName, mode) {
   const app = await launchStore();
@@ -48,7 +48,7 @@ describe.each([
     ({ clock }) => clock.setCurrentTime(parseTime('07:19')),
   ],
   ['when the user leaves the app', ({ device }) => device.setForeground(false)],
-])('%s', (_description, triggerRetry) => {
+])('%s', (_title, triggerRetry) => {
   it('failed notifier calls are retried', async () => {
     const { services } = await saveWithGateMode('notifier', 'fail');
     services.notifier.gate.setMode('succeed');

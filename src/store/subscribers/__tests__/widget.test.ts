@@ -5,7 +5,7 @@ import {
   flushPromises,
   launchStore,
 } from '../../../../dev/testing/launchStore';
-import { readStoredRecord } from '../../../../dev/testing/storeModel/queries';
+import { readStoredRecord } from '../../../../dev/testing/storeQueries';
 
 function getWidgetTitles({ widgetWriter }) {
   return widgetWriter.content.entries.map(entry => entry.title);

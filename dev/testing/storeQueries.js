@@ -1,4 +1,4 @@
-import { findEvent } from '../../../src/core/events/eventCollection';
+import { findEvent } from '../../src/core/events/eventCollection';
 
 function parseField(fieldName, value) {
   const isInstant = fieldName.endsWith('At') && typeof value === 'string';

@@ -1,5 +1,5 @@
-import { createStore } from '../../../src/store/createStore';
-import { flushPromises } from '../launchStore';
+import { createStore } from '../../src/store/createStore';
+import { flushPromises } from './launchStore';
 
 /** Returns service with every method call routed through invokeMethod. */
 function interceptCalls(service, invokeMethod) {
