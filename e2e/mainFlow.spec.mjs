@@ -35,6 +35,8 @@ test('a new user plans an event and completes its run', async ({ page }) => {
   }
 
   await expect(locateVisibleText(page, 'Time to leave')).toBeVisible();
+  // A press within 400 ms of Done would count as a double tap.
+  await setClockTime(page, '08:35');
   await clickButton(page, "I'm leaving");
   await expect(
     locateVisibleText(page, 'Today · ready with 6 min to spare'),

@@ -11,10 +11,13 @@ const ALL_SCENARIOS_TIMEOUT_MS = 20 * 60_000;
 test.describe('in a US browser', () => {
   test.use({ locale: 'en-US', timezoneId: 'America/New_York' });
 
+  // Uses the real clock. page.clock's Date cannot be subclassed, so UTCDate would
+  // use local time, and west of UTC addCalendarDays would not advance.
   test('times are in its zone and 12-hour format', async ({ page }) => {
-    await openApp(page);
+    await page.goto('/');
+    await page.waitForSelector('body[data-ready]');
 
-    await saveEvent(page);
+    await saveEvent(page, { arrivalAt: '2099-01-11T09:00:00Z' });
 
     await expect(locateVisibleText(page, 'Leave 3:40 AM')).toBeVisible();
   });
