@@ -36,8 +36,8 @@ export function createBilling(): Billing {
         : { status };
     },
     async restore() {
-      await NativeDoorbyBilling.syncPurchases();
-      return getEntitlement();
+      const status = await NativeDoorbyBilling.syncPurchases();
+      return status === 'cancelled' ? null : getEntitlement();
     },
     getEntitlement,
     async openSubscriptionManagement() {

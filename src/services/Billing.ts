@@ -18,7 +18,8 @@ export type PurchaseResult =
 export interface Billing {
   getPrice(): Promise<SubscriptionPrice>;
   purchase(): Promise<PurchaseResult>;
-  restore(): Promise<BillingEntitlement>;
+  /** Resolves to null if the user declines to sign in. */
+  restore(): Promise<BillingEntitlement | null>;
   getEntitlement(): Promise<BillingEntitlement>;
   openSubscriptionManagement(): Promise<void>;
   /** Reports a transaction outside purchase(): an approval, renewal or refund. */

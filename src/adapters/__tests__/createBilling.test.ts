@@ -146,3 +146,9 @@ it('reports a transaction update', () => {
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+it('resolves a restore to null if the user declines to sign in', async () => {
+  NativeDoorbyBilling.syncPurchases.mockResolvedValue('cancelled');
+
+  expect(await createBilling().restore()).toBeNull();
+});

@@ -1,6 +1,7 @@
 import notifee, { type EventDetail } from '@notifee/react-native';
 import type { NotificationResponse } from '../../services/Notifier';
 import type { Unsubscribe } from '../../utils/createEmitter';
+import { ignoreError } from '../../utils/ignoreError';
 import { parseActionTarget, parseEventId } from './notificationData';
 import { isTaskActionId } from './taskActions';
 
@@ -41,7 +42,7 @@ export function subscribeToResponses(
   const unsubscribeFromForeground = notifee.onForegroundEvent(({ detail }) =>
     reportResponse(detail),
   );
-  notifee.getInitialNotification().then(reportResponse);
+  notifee.getInitialNotification().then(reportResponse, ignoreError);
 
   return () => {
     isSubscribed = false;

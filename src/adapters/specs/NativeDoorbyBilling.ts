@@ -9,8 +9,8 @@ export interface Spec extends TurboModule {
   getPrice(productId: string): Promise<string>;
   /** Resolves to "purchased", "pending" or "cancelled". */
   purchaseProduct(productId: string): Promise<string>;
-  /** Asks the app store to synchronise the account's purchases. */
-  syncPurchases(): Promise<void>;
+  /** Resolves to "synchronized", or to "cancelled" if the user declines to sign in. */
+  syncPurchases(): Promise<string>;
   /** Resolves to the JSON of {isPro, expiresAt}; expiresAt is epoch ms or null. */
   getEntitlement(productId: string): Promise<string>;
   /** Signals that the result of getEntitlement() may have changed. */

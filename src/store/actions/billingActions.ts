@@ -65,8 +65,13 @@ export function createBillingActions(
     return result.status;
   }
 
-  async function restorePro(): Promise<'restored' | 'nothingToRestore'> {
+  async function restorePro(): Promise<
+    'restored' | 'nothingToRestore' | 'restoreCancelled'
+  > {
     const response = await runSystemDialog(() => billing.restore());
+    if (!response) {
+      return 'restoreCancelled';
+    }
     applyEntitlement(response, getNextSequenceNumber());
     return response.isPro ? 'restored' : 'nothingToRestore';
   }

@@ -12,6 +12,7 @@ export type TransactionStatus =
   | 'cancelled'
   | 'restoring'
   | 'restored'
+  | 'restoreCancelled'
   | 'nothingToRestore'
   | 'failed'
   | 'timedOut';
