@@ -5,6 +5,7 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
+import { Keyboard } from 'react-native';
 import { ToastMessage } from '../components/common';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -24,6 +25,8 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (toast) {
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
       const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
       return () => clearTimeout(timeoutId);
     }

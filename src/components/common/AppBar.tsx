@@ -34,6 +34,7 @@ export function AppBar({ title, onBack, actions }: AppBarProps) {
         <IconButton
           icon={faChevronLeft}
           label="Back"
+          allowsQuickSuccession
           color="text"
           iconSize={18}
           onPress={onBack}

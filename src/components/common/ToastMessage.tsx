@@ -6,15 +6,16 @@ import {
   DURATIONS_MS,
   OVERLAY_SHADOW,
   RADII,
-  SIZES,
   SPACING,
 } from '../../theme';
 import { AppText, useAnnouncement } from '../ui';
 
-/** Appears below the app bar, where neither the keyboard nor a footer covers it. */
+/** Clears the tallest footer that a toast can appear above. */
+const FOOTER_CLEARANCE = 120;
+
 export function ToastMessage({ message }: { message: string }) {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + SIZES.appBar + SPACING.s;
+  const bottom = useSafeAreaInsets().bottom + FOOTER_CLEARANCE;
   const [opacity] = useState(() => new Animated.Value(0));
   useAnnouncement(message);
 
@@ -27,7 +28,7 @@ export function ToastMessage({ message }: { message: string }) {
   }, [opacity]);
 
   return (
-    <Animated.View style={[styles.toast, { top, opacity }]}>
+    <Animated.View style={[styles.toast, { bottom, opacity }]}>
       <AppText role="alert" variant="caption" color="panel" align="center">
         {message}
       </AppText>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { isInRange, type MinutesLimit } from '../../core/input/limits';
 import {
   parseDurationMinutes,
@@ -31,6 +31,8 @@ export interface MinutesInputProps {
   minutes: number | null;
   limit: MinutesLimit;
   presetsMin: number[];
+  /** Shown below the presets. */
+  children?: ReactNode;
   onChange(minutes: number): void;
 }
 
@@ -39,6 +41,7 @@ function MinutesForm({
   limit,
   presetsMin,
   onChange,
+  children,
 }: MinutesInputProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -118,6 +121,7 @@ function MinutesForm({
           />
         ))}
       </Row>
+      {children}
     </SheetBody>
   );
 }

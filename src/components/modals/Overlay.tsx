@@ -14,6 +14,7 @@ import {
   StyleSheet,
 } from 'react-native';
 import { DURATIONS_MS, useColors } from '../../theme';
+import { useStrayTapFilter } from '../ui';
 import { OverlayContext } from './OverlayHost';
 
 export interface OverlayControl {
@@ -34,6 +35,7 @@ function Backdrop({
   progress,
 }: OverlayControl & { progress: Animated.Value }) {
   const colors = useColors();
+  const handlePress = useStrayTapFilter(onClose);
 
   useEffect(() => {
     Animated.timing(progress, {
@@ -54,7 +56,7 @@ function Backdrop({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={handlePress}
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>

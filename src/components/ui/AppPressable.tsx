@@ -7,12 +7,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { DURATIONS_MS } from '../../theme';
+import { useStrayTapFilter } from './useStrayTapFilter';
 
 const PRESSED_SCALE = 0.97;
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 export interface AppPressableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
+  /** Set for a control that users tap on one screen after another, such as Back. */
+  allowsQuickSuccession?: boolean;
 }
 
 function createPressAnimation() {
@@ -34,11 +37,18 @@ function createPressAnimation() {
 }
 
 /** The base of every control: a button that shows that it is pressed. */
-export function AppPressable({ style, ...pressableProps }: AppPressableProps) {
+export function AppPressable({
+  allowsQuickSuccession,
+  onPress,
+  style,
+  ...pressableProps
+}: AppPressableProps) {
   const [animation] = useState(createPressAnimation);
+  const handleFilteredPress = useStrayTapFilter(onPress);
   return (
     <AnimatedPressable
       role="button"
+      onPress={allowsQuickSuccession ? onPress : handleFilteredPress}
       onPressIn={() => animation.animateScale(PRESSED_SCALE)}
       onPressOut={() => animation.animateScale(1)}
       {...pressableProps}

@@ -1,17 +1,22 @@
 import { createStylesHook, RADII, SIZES, SPACING } from '../../theme';
+import { AppIcon } from './AppIcon';
 import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
+import { faCheck } from './icons';
 
 interface ValueChipProps extends AppPressableProps {
   text: string;
   /** Given only for a chip whose role is "radio" or "checkbox". */
   isChecked?: boolean;
+  /** Distinguishes a checked chip that stands alone from a primary button. */
+  showsCheckmark?: boolean;
 }
 
 /** A value that opens its sheet, or one option of a choice. */
 export function ValueChip({
   text,
   isChecked,
+  showsCheckmark,
   style,
   ...pressableProps
 }: ValueChipProps) {
@@ -22,6 +27,9 @@ export function ValueChip({
       {...pressableProps}
       style={[styles.chip, isChecked && styles.checked, style]}
     >
+      {showsCheckmark && isChecked && (
+        <AppIcon icon={faCheck} size={13} color="onAccent" />
+      )}
       <AppText
         variant="label"
         color={isChecked ? 'onAccent' : 'text'}
@@ -36,6 +44,9 @@ export function ValueChip({
 
 const useStyles = createStylesHook(colors => ({
   chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
     justifyContent: 'center',
     minWidth: SIZES.touchTarget,
     maxWidth: '100%',
@@ -45,5 +56,5 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.inset,
   },
   checked: { backgroundColor: colors.accentFill },
-  text: { fontSize: 15 },
+  text: { flexShrink: 1, fontSize: 15 },
 }));

@@ -14,5 +14,6 @@ export * from './Panel';
 export * from './Stack';
 export * from './ToneBadge';
 export * from './useAnnouncement';
+export * from './useStrayTapFilter';
 export * from './useVerticalDrag';
 export * from './ValueChip';

@@ -11,10 +11,10 @@ function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
-/** Returns the whole minutes left in the slot; 0 if it is finished or overrun. */
+/** Returns the fractional minutes left in the slot; 0 if it is finished or overrun. */
 export function getRemainingSlotMin(task: EventTask, now: number): number {
   if (isTaskRunning(task)) {
-    return Math.max(0, Math.floor((task.slotEndAt - now) / MINUTE_MS));
+    return Math.max(0, (task.slotEndAt - now) / MINUTE_MS);
   }
   return isTaskFinished(task) ? 0 : getSlotDurationMin(task);
 }
@@ -80,7 +80,9 @@ export function applyCatchUp(
   const reducedEvent = markEventAttended({ ...event, tasks }, now);
 
   const { latenessMin } = projectRun(reducedEvent, now);
-  const durationsMin = tasks.map(task => getRemainingSlotMin(task, now));
+  const durationsMin = tasks.map(task =>
+    Math.floor(getRemainingSlotMin(task, now)),
+  );
   const reductionsMin =
     latenessMin > 0 ? distributeReduction(durationsMin, latenessMin) : null;
   if (!reductionsMin) {

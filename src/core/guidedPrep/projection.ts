@@ -2,6 +2,7 @@ import { buildTaskSlots, getLeaveAt } from '../events/schedule';
 import { formatDurationMin } from '../time/durationFormat';
 import { ceilToStep, MINUTE_MS } from '../time/units';
 import type { PrepEvent } from '../types';
+import { startEvent } from './transitions';
 
 interface RunProjection {
   /** The end of the last task: projected while active, actual once done. */
@@ -22,6 +23,12 @@ export function projectRun(event: PrepEvent, now: number): RunProjection {
   };
 }
 
+/** For a planned event, assumes a start at now. Returns 0 for a past event. */
+export function getLatenessMin(event: PrepEvent, now: number): number {
+  const run = event.status === 'planned' ? startEvent(event, now) : event;
+  return run.status === 'active' ? projectRun(run, now).latenessMin : 0;
+}
+
 /** Returns the arrival, rounded up to a minute, of a user who has not left by now. */
 export function getProjectedArrivalAt(event: PrepEvent, now: number): number {
   const { readyAt } = projectRun(event, now);
@@ -29,10 +36,14 @@ export function getProjectedArrivalAt(event: PrepEvent, now: number): number {
   return ceilToStep(departureAt, MINUTE_MS) + event.commuteMin * MINUTE_MS;
 }
 
+export function formatLateness(latenessMin: number): string {
+  return `${formatDurationMin(latenessMin)} late`;
+}
+
 /** "2 min late", "10 min to spare" or "Right on time". */
 export function formatRunMargin(projection: RunProjection): string {
   if (projection.latenessMin > 0) {
-    return `${formatDurationMin(projection.latenessMin)} late`;
+    return formatLateness(projection.latenessMin);
   }
   return projection.bufferRemainingMin > 0
     ? `${formatDurationMin(projection.bufferRemainingMin)} to spare`

@@ -70,7 +70,7 @@ export function CalendarImportScreen({
         onSelect={handleSelect}
         onRetry={refreshCalendar}
         onChooseCalendar={openChoiceSheet}
-        onOpenSettings={() => navigation.replace('Settings')}
+        onOpenSettings={() => navigation.popTo('Settings')}
         onBack={navigation.goBack}
       />
       <CalendarChoiceSheet {...choiceSheetProps} />

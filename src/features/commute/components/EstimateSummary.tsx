@@ -70,6 +70,7 @@ export function EstimateSummary({
       {minutes.mode === 'drive' && (!isTooFar || minutes.includesParking) && (
         <ValueChip
           role="checkbox"
+          showsCheckmark
           text={`+${PARKING_MIN} min to park`}
           isChecked={minutes.includesParking}
           onPress={() => minutes.setIncludesParking(!minutes.includesParking)}

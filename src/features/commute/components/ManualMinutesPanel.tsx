@@ -19,9 +19,11 @@ const INPUT_WIDTH = 80;
 export function ManualMinutesPanel({
   minutes,
   inputRef,
+  onSubmit,
 }: {
   minutes: CommuteMinutes;
   inputRef: Ref<TextInput>;
+  onSubmit(): void;
 }) {
   const { fontScale } = useWindowDimensions();
   return (
@@ -39,6 +41,7 @@ export function ManualMinutesPanel({
               value={minutes.typedText}
               {...NUMERIC_INPUT_PROPS}
               onChangeText={minutes.setTypedText}
+              onSubmitEditing={onSubmit}
               style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
             />
           }

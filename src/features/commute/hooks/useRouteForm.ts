@@ -19,8 +19,10 @@ export function useRouteForm(initialDestinationText: string) {
     editedField && lookup.status === 'idle'
       ? input[editedField]?.text
       : undefined;
+  const isDestinationUnmatched =
+    lookup.status === 'failed' && lookup.failure === 'destinationNotFound';
   const suggestions = usePlaceSuggestions(
-    query ?? '',
+    isDestinationUnmatched ? input.destination.text : (query ?? ''),
     input.origin?.place ?? position,
   );
 

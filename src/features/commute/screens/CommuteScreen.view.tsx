@@ -40,15 +40,16 @@ export function CommuteScreenView({
   const showsRecents =
     recentDestinations.length > 0 && (status === 'idle' || status === 'failed');
 
+  function handleUse() {
+    if (minutes.usableMin !== null) {
+      onUse(minutes.usableMin);
+    }
+  }
+
   function renderMainAction() {
     const { usableMin, typedErrorMessage } = minutes;
     if (usableMin !== null) {
-      return (
-        <AppButton
-          label={`Use ${usableMin} min`}
-          onPress={() => onUse(usableMin)}
-        />
-      );
+      return <AppButton label={`Use ${usableMin} min`} onPress={handleUse} />;
     }
     if ((status === 'idle' || isLookingUp) && !typedErrorMessage) {
       return (
@@ -84,7 +85,11 @@ export function CommuteScreenView({
         {(status !== 'idle' || !showsRecents) && (
           <LookupOutcome {...outcomeProps} />
         )}
-        <ManualMinutesPanel minutes={minutes} inputRef={minutesInputRef} />
+        <ManualMinutesPanel
+          minutes={minutes}
+          inputRef={minutesInputRef}
+          onSubmit={handleUse}
+        />
         {showsRecents && (
           <RecentDestinationList
             destinations={recentDestinations}

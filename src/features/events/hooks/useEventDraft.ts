@@ -48,6 +48,20 @@ function retargetDraft(
   };
 }
 
+/** With no date picked, a time that the user sets means its next occurrence. */
+function applyChanges(
+  draft: EventDraft,
+  changes: Partial<EventDraft>,
+  now: number,
+): EventDraft {
+  const isTimeSet = draft.date === null && changes.minuteOfDay !== undefined;
+  return {
+    ...draft,
+    ...changes,
+    initialArrivalAt: isTimeSet ? now : draft.initialArrivalAt,
+  };
+}
+
 export function useEventDraft(
   { draft: routeDraft, commuteSelection }: RouteParams['EventEditor'],
   clock: LocalClock,
@@ -84,7 +98,7 @@ export function useEventDraft(
             clock.now,
             clock.timeZone,
           )
-        : { ...draft, ...changes },
+        : applyChanges(draft, changes, clock.now),
     );
   };
 

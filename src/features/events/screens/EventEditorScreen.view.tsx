@@ -80,7 +80,7 @@ export function EventEditorScreenView({
             onChangeText={title => onChange({ title })}
           />
           <ArrivalField
-            date={arrival.date}
+            {...arrival}
             minuteOfDay={draft.minuteOfDay}
             clock={clock}
             errorMessage={errors.arrival}
@@ -109,7 +109,10 @@ export function EventEditorScreenView({
           onChange={reminderLeadMin => onChange({ reminderLeadMin })}
         />
       </ScreenScrollView>
-      <CommutePrompt {...props.commutePrompt} />
+      <CommutePrompt
+        {...props.commutePrompt}
+        onEstimate={props.onEstimateCommute}
+      />
     </ScreenLayout>
   );
 }

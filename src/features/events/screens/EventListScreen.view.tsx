@@ -102,6 +102,7 @@ export function EventListScreenView(props: EventListScreenViewProps) {
         )}
         header={
           <Column gap="m" style={styles.header}>
+            {notices}
             {nextEvent ? (
               <NextStartBanner
                 event={nextEvent}
@@ -112,7 +113,6 @@ export function EventListScreenView(props: EventListScreenViewProps) {
             ) : (
               <NothingPlannedPanel />
             )}
-            {notices}
           </Column>
         }
         footnote={

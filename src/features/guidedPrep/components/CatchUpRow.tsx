@@ -20,8 +20,8 @@ export function CatchUpRow({
   canSkip,
   onToggleSkip,
 }: CatchUpRowProps) {
-  const currentMin = getRemainingSlotMin(task, now);
-  const previewMin = getRemainingSlotMin(previewTask, now);
+  const currentMin = Math.round(getRemainingSlotMin(task, now));
+  const previewMin = Math.round(getRemainingSlotMin(previewTask, now));
   const isSkipped = previewTask.state === 'skipped';
   const leading = (
     <IconTile
@@ -39,6 +39,7 @@ export function CatchUpRow({
         trailing={
           <ValueChip
             role="checkbox"
+            showsCheckmark
             text="Skip"
             aria-label={`Skip ${task.name}`}
             isChecked={isSkipped}

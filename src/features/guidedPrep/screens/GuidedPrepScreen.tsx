@@ -2,8 +2,9 @@ import { useAnnouncement } from '../../../components/ui';
 import { useActions, useConfirmation, useServices } from '../../../contexts';
 import { findRunningTask, type RunningTask } from '../../../core/events/tasks';
 import type { TaskOutcome } from '../../../core/guidedPrep/transitions';
+import { HOUR_MS, MINUTE_MS } from '../../../core/time/units';
 import type { PrepEvent } from '../../../core/types';
-import { useScreenEvent } from '../../../hooks';
+import { useCurrentTime, useScreenEvent } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { useCountdownLevel } from '../hooks/useCountdownLevel';
 import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
@@ -11,8 +12,16 @@ import { useKeepAwake } from '../hooks/useKeepAwake';
 import { GuidedPrepScreenView } from './GuidedPrepScreen.view';
 import { TimeToLeaveScreen } from './TimeToLeaveScreen';
 
-function isRunInProgress({ status, departedAt }: PrepEvent): boolean {
-  return status === 'active' || (status === 'done' && departedAt === null);
+/** How long "Time to leave" waits for "I'm leaving" after the user is due to arrive. */
+const DEPARTURE_TIMEOUT_MS = HOUR_MS;
+
+function isRunInProgress(event: PrepEvent, now: number): boolean {
+  if (event.status !== 'done') {
+    return event.status === 'active';
+  }
+  const expiresAt =
+    Math.max(event.arrivalAt, event.updatedAt) + DEPARTURE_TIMEOUT_MS;
+  return event.departedAt === null && now < expiresAt;
 }
 
 export function GuidedPrepScreen({
@@ -24,7 +33,10 @@ export function GuidedPrepScreen({
   const { device } = useServices();
   const requestConfirmation = useConfirmation();
   const runUnlessDoubleTap = useDoubleTapGuard();
-  const event = useScreenEvent(eventId, isRunInProgress);
+  const now = useCurrentTime(MINUTE_MS);
+  const event = useScreenEvent(eventId, storedEvent =>
+    isRunInProgress(storedEvent, now),
+  );
   const runningTask = event && findRunningTask(event);
   const level = useCountdownLevel(runningTask);
   useAnnouncement(runningTask?.name ?? 'Time to leave');

@@ -16,7 +16,7 @@ export function RoutineEditorScreen({
   navigation,
   route,
 }: ScreenProps<'RoutineEditor'>) {
-  const initialDraft = route.params.draft;
+  const [initialDraft] = useState(route.params.draft);
   const { saveRoutine } = useActions();
   const showToast = useToast();
   const taskListProps = useTaskListProps();

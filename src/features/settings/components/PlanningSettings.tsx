@@ -96,6 +96,7 @@ function CalendarChoiceRow() {
 }
 
 export function PlanningSettings() {
+  const navigation = useAppNavigation();
   const { setDefaultBuffer } = useActions();
   const defaultBufferMin = useStoreValue(
     state => state.settings.defaultBufferMin,
@@ -116,6 +117,13 @@ export function PlanningSettings() {
         />
         <CalendarSyncRow />
         {isSynced && <CalendarChoiceRow />}
+        {isSynced && (
+          <ListRow
+            title="Import appointments"
+            trailing={<DisclosureIcon />}
+            onPress={() => navigation.navigate('CalendarImport')}
+          />
+        )}
       </RowPanel>
     </TitledSection>
   );

@@ -12,11 +12,17 @@ import {
 } from '../../../../components/ui';
 import { useServices } from '../../../../contexts';
 import { getFirstWeekday } from '../../../../core/time/monthGrid';
-import { formatDay, formatMinuteOfDay } from '../../../../core/time/timeFormat';
+import {
+  formatClockTime,
+  formatDay,
+  formatMinuteOfDay,
+} from '../../../../core/time/timeFormat';
 import type { WallClockTime } from '../../../../core/types';
 import type { LocalClock } from '../../../../hooks';
 
 interface ArrivalFieldProps extends WallClockTime {
+  /** Differs from minuteOfDay if that falls in a DST gap. */
+  arrivalAt: number;
   clock: LocalClock;
   errorMessage: string | undefined;
   onChange(changes: Partial<WallClockTime>): void;
@@ -25,6 +31,7 @@ interface ArrivalFieldProps extends WallClockTime {
 export function ArrivalField({
   date,
   minuteOfDay,
+  arrivalAt,
   clock,
   errorMessage,
   onChange,
@@ -34,6 +41,7 @@ export function ArrivalField({
   const [timeSheet, openTimeSheet] = useOverlayControl();
   const dateText = formatDay(date, clock.today);
   const timeText = formatMinuteOfDay(minuteOfDay, clock.uses24HourClock);
+  const resolvedTimeText = formatClockTime(arrivalAt, clock);
   return (
     <View>
       <ListRow
@@ -54,6 +62,14 @@ export function ArrivalField({
         }
       />
       <FieldMessage message={errorMessage} />
+      <FieldMessage
+        color="amber"
+        message={
+          resolvedTimeText === timeText
+            ? undefined
+            : `The clocks go forward, so this becomes ${resolvedTimeText}`
+        }
+      />
       <DateSheet
         title="Which day?"
         selectedDate={date}

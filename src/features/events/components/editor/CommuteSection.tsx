@@ -12,6 +12,7 @@ import {
   ListRow,
   Row,
   RowPanel,
+  TextButton,
 } from '../../../../components/ui';
 import type { EventDraft } from '../../../../core/drafts/eventDraft';
 import { COMMUTE_LIMIT } from '../../../../core/input/limits';
@@ -35,14 +36,24 @@ export interface CommutePromptProps extends OverlayControl {
 }
 
 /** Asks for the commute when Save finds that the draft has none. */
-export function CommutePrompt(props: CommutePromptProps) {
+export function CommutePrompt({
+  onEstimate,
+  ...sheetProps
+}: CommutePromptProps & { onEstimate(): void }) {
+  function handleEstimate() {
+    sheetProps.onClose();
+    onEstimate();
+  }
+
   return (
     <MinutesSheet
       title={COMMUTE_SHEET_TITLE}
       minutes={null}
       {...COMMUTE_INPUT_PROPS}
-      {...props}
-    />
+      {...sheetProps}
+    >
+      <TextButton label="Not sure? Estimate it" onPress={handleEstimate} />
+    </MinutesSheet>
   );
 }
 

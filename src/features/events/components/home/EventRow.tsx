@@ -35,8 +35,10 @@ interface EventRowProps {
 function formatSubtitle(event: PrepEvent, clock: LocalClock): string {
   const arrivalText = formatClockTime(event.arrivalAt, clock);
   if (isEventOpen(event)) {
+    // A 12-hour time leaves no room for the weekdays on the same line.
+    const separator = clock.uses24HourClock ? ' · ' : '\n';
     return event.recurrence
-      ? `Arrive ${arrivalText} · ${formatWeekdays(event.recurrence.weekdays)}`
+      ? `Arrive ${arrivalText}${separator}${formatWeekdays(event.recurrence.weekdays)}`
       : `Arrive ${arrivalText}`;
   }
   const dayText = formatDay(

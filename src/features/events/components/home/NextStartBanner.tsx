@@ -18,6 +18,7 @@ import {
 import { getLeaveAt } from '../../../../core/events/schedule';
 import { findRunningTask } from '../../../../core/events/tasks';
 import { formatTaskPosition } from '../../../../core/events/taskSummary';
+import { formatLateness } from '../../../../core/guidedPrep/projection';
 import { formatTimeRemaining } from '../../../../core/time/durationFormat';
 import { getLocalDate } from '../../../../core/time/localTime';
 import { formatClockTime } from '../../../../core/time/timeFormat';
@@ -29,6 +30,7 @@ import {
   SPACING,
   useIsLargeText,
 } from '../../../../theme';
+import { useLatenessMin } from '../../hooks/useLatenessMin';
 import { ScheduleLegend } from './ScheduleLegend';
 
 interface NextStartBannerProps {
@@ -50,6 +52,14 @@ function BannerDetail({ icon, text }: { icon: IconDefinition; text: string }) {
   );
 }
 
+function formatProgress(event: PrepEvent, remainingMs: number): string {
+  const runningTask = findRunningTask(event);
+  if (runningTask) {
+    return formatTaskPosition(runningTask, event);
+  }
+  return remainingMs > 0 ? `in ${formatTimeRemaining(remainingMs)}` : 'now';
+}
+
 export function NextStartBanner({
   event,
   clock,
@@ -60,8 +70,7 @@ export function NextStartBanner({
   const isLargeText = useIsLargeText();
   const runningTask = findRunningTask(event);
   const remainingMs = event.startAt - clock.now;
-  const remainingText =
-    remainingMs > 0 ? `in ${formatTimeRemaining(remainingMs)}` : 'now';
+  const latenessMin = useLatenessMin(event);
   const referenceDate = runningTask
     ? clock.today
     : getLocalDate(event.startAt, clock.timeZone);
@@ -78,11 +87,11 @@ export function NextStartBanner({
             {`${runningTask ? 'Getting ready' : 'Next start'} · ${event.title}`}
           </AppText>
           <ToneBadge
-            tone="inverse"
+            tone={latenessMin > 0 ? 'red' : 'inverse'}
             text={
-              runningTask
-                ? formatTaskPosition(runningTask, event)
-                : remainingText
+              latenessMin > 0
+                ? formatLateness(latenessMin)
+                : formatProgress(event, remainingMs)
             }
           />
         </Row>

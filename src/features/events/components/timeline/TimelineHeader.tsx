@@ -2,6 +2,7 @@ import { AppIcon, AppText, Column, Row } from '../../../../components/ui';
 import { faBell, faBellSlash } from '../../../../components/ui/icons';
 import { getReminderAt } from '../../../../core/events/schedule';
 import {
+  formatLateness,
   formatRunMargin,
   formatRunResult,
   projectRun,
@@ -20,6 +21,7 @@ import {
   SPACING,
   type ColorName,
 } from '../../../../theme';
+import { useLatenessMin } from '../../hooks/useLatenessMin';
 import { EventStatusBadge } from '../EventStatusBadge';
 
 export interface TimelineHeaderProps {
@@ -34,7 +36,14 @@ interface Headline {
   color: ColorName;
 }
 
-function getHeadline(event: PrepEvent, now: number): Headline {
+function getHeadline(
+  event: PrepEvent,
+  latenessMin: number,
+  now: number,
+): Headline {
+  if (latenessMin > 0) {
+    return { text: formatLateness(latenessMin), color: 'red' };
+  }
   const projection = projectRun(event, now);
   switch (event.status) {
     case 'planned':
@@ -48,7 +57,7 @@ function getHeadline(event: PrepEvent, now: number): Headline {
     case 'active':
       return {
         text: formatRunMargin(projection),
-        color: projection.latenessMin > 0 ? 'red' : 'text',
+        color: 'text',
       };
     case 'done':
       return { text: formatRunResult(projection), color: 'text' };
@@ -83,7 +92,8 @@ function ReminderPill({ event, clock, areRemindersOff }: TimelineHeaderProps) {
 export function TimelineHeader(props: TimelineHeaderProps) {
   const { event, clock } = props;
   const styles = useStyles();
-  const { prefix, text, color } = getHeadline(event, clock.now);
+  const latenessMin = useLatenessMin(event);
+  const { prefix, text, color } = getHeadline(event, latenessMin, clock.now);
   return (
     <Row gap="s" canWrap style={styles.header}>
       <Column style={styles.texts}>

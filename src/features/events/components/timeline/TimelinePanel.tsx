@@ -19,6 +19,7 @@ import { formatClockTime } from '../../../../core/time/timeFormat';
 import { MINUTE_MS } from '../../../../core/time/units';
 import type { PrepEvent, TaskState } from '../../../../core/types';
 import type { LocalClock } from '../../../../hooks';
+import { useLatenessMin } from '../../hooks/useLatenessMin';
 import { TimelineBlock, type TimelineBlockProps } from './TimelineBlock';
 import { TimelineMilestone, TimelineRow } from './TimelineRow';
 
@@ -47,6 +48,7 @@ export function TimelinePanel({
   event: PrepEvent;
   clock: LocalClock;
 }) {
+  const latenessMin = useLatenessMin(event);
   const slots = buildTaskSlots(event, clock.now);
   const { readyAt, bufferRemainingMin } = projectRun(event, clock.now);
   const arrivalDate = getLocalDate(event.arrivalAt, clock.timeZone);
@@ -56,6 +58,16 @@ export function TimelinePanel({
     return {
       timeText: formatClockTime(instant, clock, arrivalDate),
       uses24HourClock,
+    };
+  }
+
+  function getProjectedTimeProps(plannedAt: number) {
+    return {
+      ...getTimeProps(plannedAt + latenessMin * MINUTE_MS),
+      warning:
+        latenessMin > 0
+          ? `Planned ${getTimeProps(plannedAt).timeText}`
+          : undefined,
     };
   }
 
@@ -89,7 +101,7 @@ export function TimelinePanel({
         title="Leave"
         icon={faDoorOpen}
         line="dashed"
-        {...getTimeProps(getLeaveAt(event))}
+        {...getProjectedTimeProps(getLeaveAt(event))}
       />
       <TimelineRow line="dashed" timeText="" uses24HourClock={uses24HourClock}>
         <TimelineBlock
@@ -103,7 +115,7 @@ export function TimelinePanel({
         title="Arrive"
         icon={faLocationDot}
         line="none"
-        {...getTimeProps(event.arrivalAt)}
+        {...getProjectedTimeProps(event.arrivalAt)}
       />
     </Panel>
   );

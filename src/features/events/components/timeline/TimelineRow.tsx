@@ -81,14 +81,22 @@ export function TimelineRow({
 
 export function TimelineMilestone({
   title,
+  warning,
   ...rowProps
-}: TimelineRowProps & { title: string }) {
+}: TimelineRowProps & { title: string; warning?: string }) {
   const styles = useStyles();
   return (
     <TimelineRow {...rowProps}>
-      <AppText variant="label" weight="bold" style={styles.firstLine}>
-        {title}
-      </AppText>
+      <View style={styles.firstLine}>
+        <AppText variant="label" weight="bold">
+          {title}
+        </AppText>
+        {warning ? (
+          <AppText variant="detail" color="red">
+            {warning}
+          </AppText>
+        ) : null}
+      </View>
     </TimelineRow>
   );
 }
