@@ -5,8 +5,22 @@ import {
   createFakeServices,
   type FakeServices,
 } from './fakes/createFakeServices';
+import type { FakeClock } from './fakes/FakeClock';
 import type { FakeStorage } from './fakes/FakeStorage';
 import { buildCalendarWeek } from './fixtures/samples';
+
+const CLOCK_OFFSET_KEY = 'dev:clockOffsetMs';
+
+function persistClockJumps(clock: FakeClock): void {
+  let storedOffsetMs = Number(localStorage.getItem(CLOCK_OFFSET_KEY));
+  clock.offsetMs = storedOffsetMs;
+  clock.subscribeToTicks(() => {
+    if (clock.offsetMs !== storedOffsetMs) {
+      storedOffsetMs = clock.offsetMs;
+      localStorage.setItem(CLOCK_OFFSET_KEY, String(storedOffsetMs));
+    }
+  });
+}
 
 function mirrorToLocalStorage(storage: FakeStorage): void {
   storage.items = new Map(Object.entries(localStorage));
@@ -35,6 +49,7 @@ export function createBrowserServices(): FakeServices {
     device.setForeground(!document.hidden),
   );
 
+  persistClockJumps(clock);
   mirrorToLocalStorage(storage);
   // A device persists the subscription and the notification permission outside
   // the app's storage, so both are inferred from the stored records.

@@ -1,3 +1,4 @@
+import './allowDateSubclasses';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { createStore } from '../src/store/createStore';

@@ -11,13 +11,10 @@ const ALL_SCENARIOS_TIMEOUT_MS = 20 * 60_000;
 test.describe('in a US browser', () => {
   test.use({ locale: 'en-US', timezoneId: 'America/New_York' });
 
-  // Uses the real clock. page.clock's Date cannot be subclassed, so UTCDate would
-  // use local time, and west of UTC addCalendarDays would not advance.
   test('times are in its zone and 12-hour format', async ({ page }) => {
-    await page.goto('/');
-    await page.waitForSelector('body[data-ready]');
+    await openApp(page);
 
-    await saveEvent(page, { arrivalAt: '2099-01-11T09:00:00Z' });
+    await saveEvent(page, { repeatWeekdays: [1] });
 
     await expect(locateVisibleText(page, 'Leave 3:40 AM')).toBeVisible();
   });
@@ -41,7 +38,10 @@ test('every scenario opens without an error', async ({ page }) => {
   const errors = [];
   page.on('pageerror', error => errors.push(`${page.url()}: ${error.message}`));
   page.on('console', message => {
-    if (message.type() === 'error') {
+    if (
+      message.type() === 'error' &&
+      !page.url().endsWith('app-render-error')
+    ) {
       errors.push(`${page.url()}: ${message.text()}`);
     }
   });

@@ -7,7 +7,7 @@ import { createIntlTimeZone } from './createIntlTimeZone';
 /** Runs at the speed of Date.now(), from an instant and in a zone that can be set. */
 export class FakeClock implements Clock {
   timeZone: TimeZone;
-  private offsetMs = 0;
+  offsetMs = 0;
   private tickEmitter = createEmitter();
   private stopTimer = this.startTimer();
 

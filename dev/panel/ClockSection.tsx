@@ -50,6 +50,9 @@ export function ClockSection({
           Jump to notification
         </button>
       )}
+      <button onClick={() => clock.setCurrentTime(Date.now())}>
+        Real time
+      </button>
       <button onClick={() => device.reopenApp()}>Reopen the app</button>
       <CheckboxControl
         label="In the foreground"

@@ -9,6 +9,16 @@ export const appScenarios: Record<string, Scenario> = {
   'app-load-failed': {
     configureServices: ({ storage }) => storage.readGate.setMode('fail'),
   },
+  'app-render-error': {
+    configureServices({ device }) {
+      device.getRegionCode = () => {
+        throw new Error(
+          'getRegionCode() throws in scenario="app-render-error"',
+        );
+      };
+    },
+    steps: [pressControls('New event')],
+  },
   'app-time-to-start': {
     events: [WORK_SERIES, GYM_EVENT, ...PAST_EVENTS],
     steps: [

@@ -54,6 +54,15 @@ export const commuteScenarios: Record<string, Scenario> = {
     steps: estimateCommute('14 Harbour Road', pressControls('+5 min to park')),
   },
   'commute-approximate': { steps: estimateCommute('Watford') },
+  'commute-typed-origin': {
+    steps: [
+      openCommute,
+      pressControls('Change'),
+      typeText('From', 'Luton'),
+      typeText('Destination', 'Watford'),
+      pressReturn('Destination'),
+    ],
+  },
   'commute-too-far': { steps: estimateCommute('Paris') },
   'commute-location-denied': {
     configureServices({ locator }) {

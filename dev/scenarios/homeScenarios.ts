@@ -32,6 +32,11 @@ export const homeScenarios: Record<string, Scenario> = {
     now: parseTime('08:07'),
     events: [stopEvent(runEvent(buildEvent()), parseTime('08:05'))],
   },
+  'home-late': {
+    now: parseTime('08:42'),
+    events: [runEvent(buildEvent(), [18])],
+    steps: [pressControls('Timeline', 'Back')],
+  },
   'home-ready-to-leave': {
     now: parseTime('08:34'),
     events: [runEvent(buildEvent(), [20, 9, 5]), GYM_EVENT],

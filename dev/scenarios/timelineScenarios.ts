@@ -22,6 +22,16 @@ export const timelineScenarios: Record<string, Scenario> = {
     events: [runEvent(buildEvent(), [18])],
     steps: [pressControls('Timeline')],
   },
+  'timeline-late': {
+    now: parseTime('08:42'),
+    events: [runEvent(buildEvent(), [18])],
+    steps: [pressControls('Timeline')],
+  },
+  'timeline-switch-event': {
+    now: parseTime('08:05'),
+    events: [runEvent(buildEvent()), GYM_EVENT],
+    steps: [pressControls('Timeline', 'Back', 'Gym', 'Start now')],
+  },
   'timeline-after-midnight': {
     events: [
       buildEvent({
