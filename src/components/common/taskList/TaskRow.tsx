@@ -9,6 +9,7 @@ import {
   RADII,
   SPACING,
   useIsLargeText,
+  useIsNarrowScreen,
 } from '../../../theme';
 import { MinutesField } from '../../modals/MinutesField';
 import {
@@ -26,6 +27,8 @@ import type { DragReorder } from './useDragReorder';
 import type { TaskListEditing } from './useTaskListEditing';
 
 const DURATION_PRESETS_MIN = [2, 5, 10, 15, 20, 30, 45, 60];
+/** On a narrow screen, a longer name takes the whole first line. */
+const MAX_INLINE_NAME_LENGTH = 22;
 
 interface TaskRowProps {
   task: TaskDraft;
@@ -45,6 +48,10 @@ export const TaskRow = memo((props: TaskRowProps) => {
   const { task, index, suggestedMin, callbacksRef } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isStacked =
+    isLargeText ||
+    (isNarrowScreen && task.name.length > MAX_INLINE_NAME_LENGTH);
   const taskName = task.name.trim() || `Task ${index + 1}`;
   return (
     <Animated.View
@@ -59,7 +66,7 @@ export const TaskRow = memo((props: TaskRowProps) => {
         { transform: [{ translateY: props.translateY }] },
       ]}
     >
-      <Row canWrap justify="flex-end" style={isLargeText && styles.largeRow}>
+      <Row canWrap justify="flex-end" style={isStacked && styles.stackedRow}>
         <ReorderHandle
           taskName={taskName}
           positionText={`${index + 1} of ${props.taskCount}`}
@@ -81,7 +88,7 @@ export const TaskRow = memo((props: TaskRowProps) => {
           submitBehavior="submit"
           onChangeText={name => callbacksRef.current.renameTask(task.id, name)}
           onSubmitEditing={() => callbacksRef.current.handleReturnKey(index)}
-          style={[styles.input, isLargeText && styles.largeInput]}
+          style={[styles.input, isStacked && styles.stackedInput]}
         />
         <MinutesField
           label={`${taskName} duration`}
@@ -130,8 +137,8 @@ const useStyles = createStylesHook(colors => ({
     boxShadow: OVERLAY_SHADOW,
   },
   input: { flexGrow: 1, flexBasis: 0, marginRight: SPACING.s },
-  largeRow: { paddingBottom: SPACING.s },
-  largeInput: { flexBasis: '70%' },
+  stackedRow: { paddingBottom: SPACING.s },
+  stackedInput: { flexBasis: '70%' },
   details: { paddingHorizontal: SPACING.l },
   suggestion: {
     marginBottom: SPACING.s,
