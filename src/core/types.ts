@@ -167,6 +167,11 @@ export interface WidgetEntry {
   startAt: number;
   leaveAt: number;
   arrivalAt: number;
+  /**
+   * The UTC offset at arrivalAt, given for an occurrence of a series. iOS does not
+   * run the app after a zone change, so its widget keeps the wall-clock time itself.
+   */
+  utcOffsetMin?: number;
 }
 
 export interface WidgetContent {

@@ -19,6 +19,9 @@ function listEventEntries(
     startAt,
     leaveAt: getLeaveAt({ arrivalAt, commuteMin: event.commuteMin }),
     arrivalAt,
+    utcOffsetMin: event.recurrence
+      ? timeZone.getUtcOffsetMinutes(arrivalAt)
+      : undefined,
   }));
 }
 

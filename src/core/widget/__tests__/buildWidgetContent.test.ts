@@ -42,6 +42,15 @@ describe('buildWidgetContent', () => {
     expect(entries.map(({ title }) => title)).toEqual(expectedTitles);
   });
 
+  it('gives an occurrence of a series the UTC offset at its arrival', () => {
+    const event = buildEvent({
+      repeatWeekdays: [1],
+      arrivalAt: parseTime('09:00', '2027-07-05'),
+    });
+
+    expect(listEntries([event])[0].utcOffsetMin).toBe(60);
+  });
+
   it('keeps the earliest 14 entries', () => {
     const entries = listEntries(buildPlannedEvents(15));
 
