@@ -31,6 +31,7 @@ function createNativeModule(apiLevel, settings) {
     getInitialNotification: jest.fn().mockResolvedValue(null),
     getNotificationSettings: jest.fn().mockResolvedValue(settings),
     getTriggerNotificationIds: jest.fn().mockResolvedValue([]),
+    getTriggerNotifications: jest.fn().mockResolvedValue([]),
     isChannelBlocked: jest.fn().mockResolvedValue(false),
     openAlarmPermissionSettings: jest.fn().mockResolvedValue(null),
     openNotificationSettings: jest.fn().mockResolvedValue(null),

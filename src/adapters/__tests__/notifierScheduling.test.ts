@@ -91,6 +91,25 @@ describe('pending notifications', () => {
     expect(await notifier.getPendingIds()).toEqual(['work:start']);
   });
 
+  it.each([
+    [5, ['work:start']],
+    [-2, []],
+    [-60, ['work:start']],
+  ])(
+    'on Android lists an alarm due in %d min as %j',
+    async (offsetMin, expectedIds) => {
+      const { notifier, nativeModule } = loadNotifier('android');
+      nativeModule.getTriggerNotifications.mockResolvedValue([
+        {
+          notification: { id: 'work:start' },
+          trigger: { timestamp: Date.now() + offsetMin * 60_000 },
+        },
+      ]);
+
+      expect(await notifier.getPendingIds()).toEqual(expectedIds);
+    },
+  );
+
   it('cancels only the trigger of one id', async () => {
     const { notifier, nativeModule } = loadNotifier('ios');
 

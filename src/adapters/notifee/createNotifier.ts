@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import type { Notifier } from '../../services/Notifier';
 import { buildTrigger } from './buildTrigger';
 import { COUNTDOWN_CHANNEL, REMINDER_CHANNEL } from './channels';
+import { getPendingIds } from './getPendingIds';
 import {
   buildCountdownPayload,
   buildReminderPayload,
@@ -45,7 +46,7 @@ export function createNotifier(storage: KeyValueStorage): Notifier {
     // A notification that is already displayed stays until the user has seen it.
     cancel: id => notifee.cancelTriggerNotification(id),
     cancelAll: () => notifee.cancelAllNotifications(),
-    getPendingIds: () => notifee.getTriggerNotificationIds(),
+    getPendingIds,
     async setCountdown(countdown) {
       if (Platform.OS !== 'android') {
         return;
