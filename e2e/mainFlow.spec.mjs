@@ -43,6 +43,28 @@ test('a new user plans an event and completes its run', async ({ page }) => {
   ).toBeVisible();
 });
 
+test('a late commuter catches up on each weekday without planning again', async ({
+  page,
+}) => {
+  await saveEvent(page, { repeatWeekdays: [1, 2, 3, 4, 5] });
+
+  for (const dayOfMonth of [11, 12, 13, 14, 15]) {
+    const date = `2027-01-${dayOfMonth}`;
+    await setClockTime(page, '08:15:30', date);
+    await page.reload();
+    await clickButton(page, 'Catch up and leave on time');
+    await clickButton(page, 'Apply');
+    for (const doneTimeText of ['08:27', '08:35', '08:39']) {
+      await setClockTime(page, doneTimeText, date);
+      await clickButton(page, 'Done');
+    }
+    await setClockTime(page, '08:40', date);
+    await clickButton(page, "I'm leaving");
+  }
+
+  await expect(page.getByText(/ready with 1 min to spare/)).toHaveCount(5);
+});
+
 test('an event and its reminders survive a reload', async ({ page }) => {
   await saveEvent(page);
 
