@@ -35,8 +35,6 @@ test('a new user plans an event and completes its run', async ({ page }) => {
   }
 
   await expect(locateVisibleText(page, 'Time to leave')).toBeVisible();
-  // A press within 400 ms of Done would count as a double tap.
-  await setClockTime(page, '08:35');
   await clickButton(page, "I'm leaving");
   await expect(
     locateVisibleText(page, 'Today · ready with 6 min to spare'),
@@ -58,11 +56,21 @@ test('a late commuter catches up on each weekday without planning again', async 
       await setClockTime(page, doneTimeText, date);
       await clickButton(page, 'Done');
     }
-    await setClockTime(page, '08:40', date);
     await clickButton(page, "I'm leaving");
   }
 
   await expect(page.getByText(/ready with 1 min to spare/)).toHaveCount(5);
+});
+
+test('a double tap on the last Skip does not dismiss "Time to leave"', async ({
+  page,
+}) => {
+  await saveEvent(page, { tasks: [{ name: 'Shower', durationMin: 30 }] });
+  await setClockTime(page, '08:00');
+
+  await page.getByRole('button', { name: 'Skip' }).dblclick();
+
+  await expect(locateVisibleText(page, 'Time to leave')).toBeVisible();
 });
 
 test('an event and its reminders survive a reload', async ({ page }) => {

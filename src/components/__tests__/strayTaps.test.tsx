@@ -10,7 +10,10 @@ import {
 function tapAtFixedPosition(name) {
   const button = getButton(name);
   return runAndRender(() =>
-    fireEvent.press(button, { nativeEvent: { pageX: 350, pageY: 380 } }),
+    fireEvent.press(button, {
+      timeStamp: Date.now(),
+      nativeEvent: { pageX: 350, pageY: 380 },
+    }),
   );
 }
 

@@ -16,7 +16,8 @@ export function useStrayTapFilter(onPress: PressableProps['onPress']) {
   return function handlePress(event: GestureResponderEvent) {
     // A press from a screen reader or a keyboard has no position.
     const { pageX = 0, pageY = 0 } = event?.nativeEvent ?? {};
-    const tappedAt = Date.now();
+    // The event's own time, which a slow render between the taps does not delay.
+    const tappedAt = event?.timeStamp ?? 0;
     const isStrayTap =
       pageY > 0 &&
       controlId !== previousTap.controlId &&

@@ -69,7 +69,7 @@ export function GuidedPrepScreen({
     return (
       <TimeToLeaveScreen
         event={event}
-        onLeave={() => runUnlessDoubleTap(() => confirmDeparture(eventId))}
+        onLeave={() => confirmDeparture(eventId)}
       />
     );
   }
